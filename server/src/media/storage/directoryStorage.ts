@@ -1,0 +1,39 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { ignoreMissingFile } from '../missingFile';
+import type { MediaStorage } from './mediaStorage';
+
+const SUBDIRECTORY_NAME_LENGTH = 2;
+
+/** Objects are spread over subdirectories by name prefix, and only the server's user can read them. */
+export function createDirectoryStorage(rootDirectory: string): MediaStorage {
+    function getObjectPath(name: string): string {
+        return join(rootDirectory, name.slice(0, SUBDIRECTORY_NAME_LENGTH), name);
+    }
+
+    return {
+        async writeObject(name, { body }) {
+            const path = getObjectPath(name);
+            await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+            await pipeline(body, createWriteStream(path, { mode: 0o600, flush: true }));
+        },
+
+        async readObject(name, range) {
+            const file = await open(getObjectPath(name)).catch(ignoreMissingFile);
+            if (!file) return null;
+            const byteLength = range ? range.end - range.start + 1 : (await file.stat()).size;
+            return { body: file.createReadStream(range), byteLength };
+        },
+
+        async getByteLength(name) {
+            const stats = await stat(getObjectPath(name)).catch(ignoreMissingFile);
+            return stats?.size ?? null;
+        },
+
+        async deleteObject(name) {
+            await rm(getObjectPath(name), { force: true });
+        },
+    };
+}
