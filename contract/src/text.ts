@@ -1,7 +1,7 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export { countGraphemes };
+export { countGraphemes, splitGraphemes };
 
 /** One grapheme cluster can hold any number of combining marks; the longest emoji has 15 units. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;

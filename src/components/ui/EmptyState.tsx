@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+/** Below this window height, in units of the font scale, the action needs the illustration's room. */
+const MIN_ILLUSTRATED_HEIGHT = 480;
+
+interface EmptyStateProps {
+    icon?: IconName;
+    title: string;
+    message: string;
+    action?: ButtonProps;
+    /** For use inside a list or scroll view. By default it fills its parent and scrolls. */
+    isInline?: boolean;
+}
+
+export function EmptyState(props: EmptyStateProps): ReactElement {
+    const { icon, title, message, action } = props;
+    const { tw } = useTheme();
+    const { height, fontScale } = useWindowDimensions();
+
+    const content = (
+        <View style={tw`items-center gap-6 px-8 py-6`}>
+            {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration icon={icon} />}
+            <View style={tw`max-w-full gap-2`}>
+                <Text role="heading" variant="title" isCentered>
+                    {title}
+                </Text>
+                <Text color="label-secondary" isCentered>
+                    {message}
+                </Text>
+            </View>
+            {action && <Button style={tw`max-w-full px-7`} {...action} />}
+        </View>
+    );
+
+    if (props.isInline) return content;
+    return (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow justify-center`}>
+            {content}
+        </ScrollView>
+    );
+}

@@ -1,0 +1,32 @@
+import type { MediaSize } from '@pinfolk/contract';
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { ANIMATION_DURATION_MS } from '@/constants/motion';
+import { useServices } from '@/contexts/ServicesContext';
+
+interface MediaImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
+    mediaKey: string;
+    size: MediaSize;
+    thumbhash?: string | null;
+}
+
+/** A photo from the server, over its thumbhash. It crops unless `contentFit` says otherwise. */
+export function MediaImage(props: MediaImageProps): ReactElement {
+    const { mediaKey, size, thumbhash, ...imageProps } = props;
+    const { api } = useServices();
+    const source = useMemo(() => api.getMediaSource(mediaKey, size), [api, mediaKey, size]);
+
+    return (
+        <Image
+            source={source}
+            recyclingKey={mediaKey}
+            cachePolicy="memory-disk"
+            placeholder={thumbhash ? { thumbhash } : undefined}
+            placeholderContentFit="cover"
+            // On Android a transition leaves recycled list cells blank.
+            transition={Platform.OS === 'ios' ? ANIMATION_DURATION_MS : undefined}
+            {...imageProps}
+        />
+    );
+}

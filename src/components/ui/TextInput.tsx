@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+
+export interface TextInputProps extends NativeProps {
+    /** Makes the enclosing sheet move above the keyboard. */
+    isInSheet?: boolean;
+}
+
+/** An input in the app's type and colors, without a box or a label. */
+export function TextInput({ isInSheet, style, ...inputProps }: TextInputProps): ReactElement {
+    const { colors, colorScheme } = useTheme();
+    const { SheetTextInput } = useServices().device;
+    const Input = isInSheet ? SheetTextInput : NativeTextInput;
+
+    return (
+        <Input
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            keyboardAppearance={colorScheme}
+            placeholderTextColor={colors['label-tertiary']}
+            cursorColor={colors['primary-text']}
+            style={[
+                {
+                    color: colors.label,
+                    fontFamily: FONT_FAMILIES.regular,
+                    fontSize: TEXT_VARIANTS.body.fontSize,
+                },
+                style,
+            ]}
+            {...inputProps}
+        />
+    );
+}

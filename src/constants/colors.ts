@@ -1,0 +1,72 @@
+export type ColorScheme = 'light' | 'dark';
+
+const sharedColors = {
+    primary: '#22D3EE',
+    'on-primary': '#04222A',
+    white: '#FFFFFF',
+    black: '#000000',
+    /** Behind text and controls that lie on media. */
+    scrim: 'rgba(0, 0, 0, 0.6)',
+    /** Fill, border and text on the brand gradient. */
+    translucent: 'rgba(255, 255, 255, 0.14)',
+    'translucent-border': 'rgba(255, 255, 255, 0.28)',
+    'on-brand-secondary': '#DCF3F8',
+    'on-brand-destructive': '#FFDADA',
+};
+
+const darkColors = {
+    ...sharedColors,
+    canvas: '#000000',
+    sheet: '#121212',
+    fill: '#1C1C1E',
+    separator: '#2C2C2E',
+    label: '#FFFFFF',
+    'label-secondary': '#A1A1A6',
+    'label-tertiary': '#8E8E93',
+    'primary-text': '#22D3EE',
+    'primary-fill': '#062A33',
+    destructive: '#FF6B6B',
+    'destructive-fill': '#2E1215',
+};
+
+export type ColorName = keyof typeof darkColors;
+export type Colors = Record<ColorName, string>;
+
+const lightColors: Colors = {
+    ...sharedColors,
+    canvas: '#FFFFFF',
+    sheet: '#FFFFFF',
+    fill: '#F3F4F6',
+    separator: '#E5E7EB',
+    label: '#111827',
+    'label-secondary': '#4B5563',
+    'label-tertiary': '#6B7280',
+    'primary-text': '#0E7490',
+    'primary-fill': '#ECFEFF',
+    destructive: '#DC2626',
+    'destructive-fill': '#FFF5F5',
+};
+
+export const COLORS_BY_SCHEME: Record<ColorScheme, Colors> = {
+    light: lightColors,
+    dark: darkColors,
+};
+
+export const BRAND_GRADIENT = ['#0E7490', '#083344', '#020617'] as const;
+
+export const ILLUSTRATION_GRADIENTS = {
+    left: ['#0891B2', '#083344'],
+    right: ['#7C3AED', '#2E1065'],
+} as const;
+
+/** Each has a contrast of at least 4.5:1 with white initials. */
+export const AVATAR_COLORS = [
+    '#0E7490',
+    '#7C3AED',
+    '#C2410C',
+    '#0F766E',
+    '#BE185D',
+    '#1D4ED8',
+    '#4D7C0F',
+    '#A21CAF',
+] as const;

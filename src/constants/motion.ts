@@ -1,0 +1,1 @@
+export const ANIMATION_DURATION_MS = 200;
