@@ -26,4 +26,6 @@ export interface DeviceServices {
     /** The text input that lets a bottom sheet avoid the keyboard. */
     SheetTextInput: ComponentType<TextInputProps>;
     openSystemSettings(): Promise<void>;
+    /** Sets the color scheme of keyboards, alerts and share sheets; null follows the system. */
+    overrideColorScheme(colorScheme: 'light' | 'dark' | null): void;
 }
