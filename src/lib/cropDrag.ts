@@ -1,4 +1,4 @@
-import { clamp } from 'react-native-reanimated';
+import { clamp } from './clamp';
 import { clampCrop, type CropRatio } from './cropGeometry';
 import type { Rectangle, Size } from './mediaEdits';
 

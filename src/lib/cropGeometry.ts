@@ -1,4 +1,4 @@
-import { clamp } from 'react-native-reanimated';
+import { clamp } from './clamp';
 import type { PhotoEdits, Rectangle, Rotation, Size } from './mediaEdits';
 
 /** Width divided by height; null for a free crop. */

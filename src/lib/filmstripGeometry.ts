@@ -1,5 +1,5 @@
 import { MAX_TRIM_LENGTH_MS } from '@pinfolk/contract';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from './clamp';
 import type { TrimRange } from './mediaEdits';
 import type { TrimHandle } from './trimRange';
 

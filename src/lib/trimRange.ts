@@ -1,5 +1,5 @@
 import { MAX_TRIM_LENGTH_MS, MIN_TRIM_LENGTH_MS } from '@pinfolk/contract';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from './clamp';
 import type { TrimRange } from './mediaEdits';
 
 /** Trim points snap to the tenths of a second that the editor displays. */
