@@ -35,3 +35,11 @@ export function useSignOutMutation(): UseMutationResult<void, Error, void> {
         },
     });
 }
+
+export function useSignOutEverywhereMutation(): UseMutationResult<void, Error, void> {
+    const { api, sessionManager } = useServices();
+    return useMutation({
+        mutationFn: () => api.request('DELETE', '/auth/sessions'),
+        onSuccess: () => sessionManager.endSession('signOut'),
+    });
+}

@@ -1,5 +1,16 @@
-import { friendListSchema, type Friend } from '@pinfolk/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+    friendListSchema,
+    friendProfileSchema,
+    type Friend,
+    type FriendProfile,
+} from '@pinfolk/contract';
+import {
+    useMutation,
+    useQuery,
+    type QueryClient,
+    type UseMutationResult,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 
@@ -20,5 +31,32 @@ export function useFriendsQuery(): UseQueryResult<Friend[]> {
                 collator.compare(first.displayName, second.displayName),
             );
         },
+    });
+}
+
+export function useFriendProfileQuery(userId: string): UseQueryResult<FriendProfile> {
+    const { api } = useServices();
+    const path = `/friends/${encodeURIComponent(userId)}`;
+    return useQuery({
+        queryKey: ['friendProfile', userId],
+        staleTime: 0,
+        queryFn: ({ signal }) => api.request('GET', path, { schema: friendProfileSchema, signal }),
+    });
+}
+
+/** The end of a friendship also changes groups, counts, likes, comments and activity. */
+export function removeCachedFriend(queryClient: QueryClient, userId: string): void {
+    queryClient.setQueryData<Friend[]>(FRIENDS_QUERY_KEY, (friends) =>
+        friends?.filter(({ id }) => id !== userId),
+    );
+    void queryClient.invalidateQueries();
+}
+
+/** Not optimistic: a friend must not look removed while they can still see the member's posts. */
+export function useUnfollowMutation(): UseMutationResult<void, Error, string> {
+    const { api, queryClient } = useServices();
+    return useMutation({
+        mutationFn: (userId) => api.request('DELETE', `/friends/${userId}`),
+        onSuccess: (_result, userId) => removeCachedFriend(queryClient, userId),
     });
 }

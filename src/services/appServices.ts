@@ -3,11 +3,14 @@ import { createApiClient, type ApiClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
 import type { DeviceServices } from '@/device/deviceServices';
 import { createConnectivityStore, type ConnectivityStore } from '@/stores/connectivityStore';
+import { createInviteStore, type InviteStore } from '@/stores/inviteStore';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
 import { createSettingsStore, type SettingsStore } from '@/stores/settingsStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import { startConnectivityMonitor } from './connectivityMonitor';
+import { startInviteLinkListener } from './inviteLinkListener';
 import { createMediaCaches } from './mediaCaches';
+import { createPlayerAllocator, type PlayerAllocator } from './playerAllocator';
 import { createQueryPersistence } from './queryPersistence';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
@@ -20,6 +23,8 @@ export interface AppServices {
     settingsStore: SettingsStore;
     connectivityStore: ConnectivityStore;
     toastStore: ToastStore;
+    inviteStore: InviteStore;
+    playerAllocator: PlayerAllocator;
     /** Restores the session and starts the background work. Returns the function that stops it. */
     start(): () => void;
 }
@@ -29,6 +34,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     const settingsStore = createSettingsStore();
     const connectivityStore = createConnectivityStore();
     const toastStore = createToastStore();
+    const inviteStore = createInviteStore();
 
     const api = createApiClient({
         device,
@@ -54,10 +60,13 @@ export function createAppServices(device: DeviceServices): AppServices {
         settingsStore,
         connectivityStore,
         toastStore,
+        playerAllocator: createPlayerAllocator(device.video),
+        inviteStore,
         start() {
             void sessionManager.restoreSession();
             const stopFunctions = [
                 startConnectivityMonitor({ api, queryClient, connectivityStore }),
+                startInviteLinkListener(inviteStore),
                 queryPersistence.stop,
             ];
             return () => stopFunctions.forEach((stop) => stop());

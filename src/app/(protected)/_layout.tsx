@@ -1,13 +1,21 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useFriendsQuery } from '@/api/friends';
+import { PendingInvite } from '@/components/invite/PendingInvite';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 /** No screen uses a modal presentation: on iOS it would cover the sheets and toasts. */
 export default function ProtectedLayout(): ReactElement {
+    // Each response evicts the cached posts of former friends, whichever screen is open.
+    useFriendsQuery();
+
     return (
-        <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="(tabs)" />
-        </Stack>
+        <>
+            <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+            </Stack>
+            <PendingInvite />
+        </>
     );
 }

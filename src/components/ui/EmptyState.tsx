@@ -24,7 +24,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
     const { height, fontScale } = useWindowDimensions();
 
     const content = (
-        <View style={tw`items-center gap-6 px-8 py-6`}>
+        <View style={tw`grow items-center justify-center gap-6 px-8 py-6`}>
             {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration icon={icon} />}
             <View style={tw`max-w-full gap-2`}>
                 <Text role="heading" variant="title" isCentered>
@@ -40,7 +40,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
 
     if (props.isInline) return content;
     return (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow justify-center`}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow`}>
             {content}
         </ScrollView>
     );

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { MyQrScreen } from '@/components/invite/MyQrScreen';
+import { BrandScreen } from '@/components/ui/BrandScreen';
+
+export default function MyQrRoute(): ReactElement {
+    return (
+        <BrandScreen>
+            <MyQrScreen />
+        </BrandScreen>
+    );
+}
