@@ -1,0 +1,65 @@
+import type { MediaItem, MediaSize } from '@pinfolk/contract';
+import { useEffect, useState, type ReactElement } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { MediaImage } from '@/components/ui/MediaImage';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { fitSize } from '@/lib/cropGeometry';
+import type { Size } from '@/lib/mediaEdits';
+import { getImageKey, selectMediaSize } from '@/lib/postMedia';
+
+const RETRY_INTERVAL_MS = 4_000;
+
+interface FittedImageProps {
+    item: MediaItem;
+    bounds: Size;
+    /** A larger size, drawn over the first once it has loaded. */
+    overlaySize?: MediaSize;
+}
+
+/** A whole photo or poster, centered in `bounds`. After a failed download it keeps retrying. */
+export function FittedImage({ item, bounds, overlaySize }: FittedImageProps): ReactElement {
+    const { tw } = useTheme();
+    const [attemptCount, setAttemptCount] = useState(0);
+    const [failedAttempt, setFailedAttempt] = useState<number | null>(null);
+    const displaySize = fitSize(item, bounds);
+    const mediaKey = getImageKey(item);
+
+    useEffect(() => {
+        if (failedAttempt === null) return;
+        const timer = setTimeout(() => setAttemptCount(failedAttempt + 1), RETRY_INTERVAL_MS);
+        return () => clearTimeout(timer);
+    }, [failedAttempt]);
+
+    return (
+        <View style={tw`pointer-events-none absolute inset-0 items-center justify-center`}>
+            <MediaImage
+                key={attemptCount}
+                mediaKey={mediaKey}
+                size={selectMediaSize(displaySize, PixelRatio.get())}
+                thumbhash={item.thumbhash}
+                onLoad={failedAttempt === null ? undefined : () => setFailedAttempt(null)}
+                onError={() => setFailedAttempt(attemptCount)}
+                style={displaySize}
+            />
+            {overlaySize && (
+                <MediaImage
+                    mediaKey={mediaKey}
+                    size={overlaySize}
+                    allowDownscaling={false}
+                    style={[tw`absolute`, displaySize]}
+                />
+            )}
+            {failedAttempt !== null && item.type === 'photo' && (
+                <View
+                    style={tw`absolute flex-row items-center gap-1.5 rounded-full bg-scrim px-3 py-1.5`}>
+                    <Icon name="cloud-offline-outline" size={16} color="white" />
+                    <Text variant="metadata" weight="semibold" color="white">
+                        Waiting for a connection
+                    </Text>
+                </View>
+            )}
+        </View>
+    );
+}

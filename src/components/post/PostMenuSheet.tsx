@@ -1,0 +1,97 @@
+import type { Post } from '@pinfolk/contract';
+import { noop } from '@tanstack/react-query';
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useDeletePostMutation } from '@/api/posts';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useUserId } from '@/hooks/useUserId';
+import { buildEditPostHref, buildPostHref } from '@/lib/routes';
+import { LikesSheet } from './LikesSheet';
+import { ReportSheet } from './ReportSheet';
+
+interface PostMenuSheetProps {
+    post: Post;
+    onClose(): void;
+    /** False in Post Detail, where the post is already open. */
+    canOpenPost?: boolean;
+    onDeleted?(): void;
+}
+
+/** The post's "more" sheet, and the sheets that its rows lead to. */
+export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
+    const { post, onClose, canOpenPost = true } = props;
+    const { colors } = useTheme();
+    const { dialogs } = useServices().device;
+    const [step, setStep] = useState<'menu' | 'likes' | 'report'>('menu');
+    const deletion = useDeletePostMutation();
+    const isAuthor = useUserId() === post.authorId;
+
+    function openScreen(href: Href): void {
+        onClose();
+        router.push(href);
+    }
+
+    async function confirmDeletion(): Promise<void> {
+        const isConfirmed = await dialogs.confirm({
+            title: 'Delete this post?',
+            message:
+                "Its photos, videos, likes and comments are removed for everyone. You can't undo this.",
+            confirmLabel: 'Delete',
+            isDestructive: true,
+        });
+        if (!isConfirmed) return;
+        // The sheet unmounts with the post, before the callbacks of `mutate` would run.
+        await deletion.mutateAsync(post.id).then(props.onDeleted, noop);
+        onClose();
+    }
+
+    if (step === 'likes') return <LikesSheet post={post} onClose={onClose} />;
+    if (step === 'report') return <ReportSheet post={post} onClose={onClose} />;
+    return (
+        <Sheet onClose={onClose}>
+            {canOpenPost && (
+                <ListRow
+                    icon="expand-outline"
+                    title="Open post"
+                    onPress={() => openScreen(buildPostHref(post.id))}
+                />
+            )}
+            {post.likeCount > 0 && (
+                <ListRow
+                    icon="heart-outline"
+                    title="See who liked"
+                    onPress={() => setStep('likes')}
+                />
+            )}
+            {isAuthor ? (
+                <>
+                    <ListRow
+                        icon="create-outline"
+                        title="Edit post"
+                        onPress={() => openScreen(buildEditPostHref(post.id))}
+                    />
+                    <ListRow
+                        icon="trash-outline"
+                        title="Delete post"
+                        isDestructive
+                        trailing={
+                            deletion.isPending && <ActivityIndicator color={colors.destructive} />
+                        }
+                        onPress={deletion.isPending ? undefined : confirmDeletion}
+                    />
+                </>
+            ) : (
+                <ListRow
+                    icon="flag-outline"
+                    title="Report post"
+                    isDestructive
+                    onPress={() => setStep('report')}
+                />
+            )}
+        </Sheet>
+    );
+}
