@@ -8,13 +8,15 @@ import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
 import { createSettingsStore, type SettingsStore } from '@/stores/settingsStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import { startConnectivityMonitor } from './connectivityMonitor';
+import { createDraftServices, type DraftServices } from './drafts/draftServices';
 import { startInviteLinkListener } from './inviteLinkListener';
+import { startFriendPostSync } from './friendPostSync';
 import { createMediaCaches } from './mediaCaches';
 import { createPlayerAllocator, type PlayerAllocator } from './playerAllocator';
 import { createQueryPersistence } from './queryPersistence';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
-export interface AppServices {
+export interface AppServices extends DraftServices {
     device: DeviceServices;
     api: ApiClient;
     queryClient: QueryClient;
@@ -44,14 +46,23 @@ export function createAppServices(device: DeviceServices): AppServices {
     });
     const queryClient = createQueryClient(toastStore);
     const queryPersistence = createQueryPersistence(queryClient);
+    const { draftPersistence, ...draftServices } = createDraftServices({
+        device,
+        api,
+        queryClient,
+        sessionStore,
+        connectivityStore,
+        toastStore,
+    });
 
     const sessionManager = createSessionManager({
         secureStorage: device.secureStorage,
         sessionStore,
-        accountResources: [queryPersistence, createMediaCaches(device.files)],
+        accountResources: [queryPersistence, draftPersistence, createMediaCaches(device.files)],
     });
 
     return {
+        ...draftServices,
         device,
         api,
         queryClient,
@@ -67,6 +78,8 @@ export function createAppServices(device: DeviceServices): AppServices {
             const stopFunctions = [
                 startConnectivityMonitor({ api, queryClient, connectivityStore }),
                 startInviteLinkListener(inviteStore),
+                startFriendPostSync(queryClient, sessionStore),
+                draftServices.uploadQueue.start(),
                 queryPersistence.stop,
             ];
             return () => stopFunctions.forEach((stop) => stop());

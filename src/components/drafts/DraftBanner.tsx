@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ItemThumbnail } from '@/components/composer/ItemThumbnail';
+import { Button } from '@/components/ui/Button';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useDrafts } from '@/hooks/useDrafts';
+import { canRetryDraft, describeDraftState, findFeaturedDraft } from '@/lib/draftSummary';
+import { formatCount } from '@/lib/format';
+import { DraftStatus } from './DraftStatus';
+
+/** The banner lies over the Feed, which must stay visible with large text. */
+const MAX_BANNER_FONT_SCALE = 1.3;
+
+/** The state of the unsent posts, which opens Drafts. Renders nothing when there are none. */
+export function DraftBanner(): ReactElement | null {
+    const { tw } = useTheme();
+    const { draftManager } = useServices();
+    const drafts = useDrafts();
+    const draft = findFeaturedDraft(drafts);
+    if (!draft) return null;
+    const canRetry = canRetryDraft(draft);
+
+    return (
+        <View style={tw`flex-row items-center bg-fill`}>
+            <Touchable
+                aria-label={`${formatCount(drafts.length, 'draft')}, ${describeDraftState(draft.state).title}`}
+                onPress={() => router.navigate('/drafts')}
+                style={tw`flex-1 flex-row items-center gap-3 px-3 py-2.5`}>
+                <View>
+                    <ItemThumbnail item={draft.items[0]} width={42} height={42} />
+                    {drafts.length > 1 && (
+                        <CountBadge
+                            count={drafts.length}
+                            style={tw`absolute -top-1.5 -right-1.5`}
+                        />
+                    )}
+                </View>
+                <View style={tw`flex-1`}>
+                    <DraftStatus
+                        state={draft.state}
+                        maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+                    />
+                </View>
+                {!canRetry && <Icon name="chevron-forward" size={18} color="label-tertiary" />}
+            </Touchable>
+            {canRetry && (
+                <Button
+                    label="Retry"
+                    size="small"
+                    style={tw`mr-3`}
+                    onPress={draftManager.retryDraft}
+                />
+            )}
+        </View>
+    );
+}

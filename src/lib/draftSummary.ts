@@ -1,0 +1,42 @@
+import type { Draft } from './draft';
+import type { DraftState } from './draftState';
+
+/** The order in which drafts compete for the Feed's banner. */
+const STATUSES_BY_PRIORITY: DraftState['status'][] = [
+    'uploading',
+    'queued',
+    'rejected',
+    'backoff',
+    'offline',
+    'composing',
+    'paused',
+];
+
+export function findFeaturedDraft(drafts: Draft[]): Draft | undefined {
+    return STATUSES_BY_PRIORITY.flatMap((status) =>
+        drafts.filter(({ state }) => state.status === status),
+    )[0];
+}
+
+export function canRetryDraft({ state }: Draft): boolean {
+    return state.status === 'offline' || state.status === 'backoff';
+}
+
+/** Returns the words that the member sees. An upload shows its progress in place of `detail`. */
+export function describeDraftState(state: DraftState): { title: string; detail: string } {
+    switch (state.status) {
+        case 'composing':
+        case 'paused':
+            return { title: 'Not shared yet', detail: 'Edit it to finish sharing' };
+        case 'queued':
+            return { title: 'Waiting to post', detail: 'Posts go out one at a time' };
+        case 'uploading':
+            return { title: 'Posting…', detail: '' };
+        case 'offline':
+            return { title: 'Saved as a draft', detail: "Posts when you're back online" };
+        case 'backoff':
+            return { title: 'Saved as a draft', detail: state.error };
+        case 'rejected':
+            return { title: "Couldn't post", detail: state.error };
+    }
+}
