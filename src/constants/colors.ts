@@ -5,6 +5,7 @@ const sharedColors = {
     'on-primary': '#04222A',
     white: '#FFFFFF',
     black: '#000000',
+    recording: '#FF3B4E',
     /** Behind text and controls that lie on media. */
     scrim: 'rgba(0, 0, 0, 0.6)',
     /** Fill, border and text on the brand gradient. */
@@ -53,6 +54,24 @@ export const COLORS_BY_SCHEME: Record<ColorScheme, Colors> = {
 };
 
 export const BRAND_GRADIENT = ['#0E7490', '#083344', '#020617'] as const;
+
+/** Behind the Feed's header and captions: white text keeps 4.5:1 over a white photo. */
+export const FEED_SCRIMS = {
+    top: {
+        colors: ['#000000A8', '#0000008C', '#00000040', '#00000010', '#00000000'],
+        locations: [0, 0.5, 0.72, 0.88, 1],
+    },
+    bottom: {
+        colors: ['#00000000', '#00000018', '#00000068', '#0000008F', '#000000C4'],
+        locations: [0, 0.12, 0.34, 0.48, 1],
+    },
+} as const;
+
+/** Behind the status bar and the controls of the Camera. */
+export const CAMERA_SCRIM = {
+    colors: ['#00000066', '#00000000', '#00000000', '#0000009E', '#000000CC'],
+    locations: [0, 0.14, 0.52, 0.76, 1],
+} as const;
 
 export const ILLUSTRATION_GRADIENTS = {
     left: ['#0891B2', '#083344'],
