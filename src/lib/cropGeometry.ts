@@ -53,12 +53,6 @@ export function applyCropRatio(crop: Rectangle, ratio: CropRatio, imageSize: Siz
     return clampCrop({ x, y, width, height }, imageSize);
 }
 
-/** The ratio to preselect when edits are reopened. An uncropped image is always free. */
-export function detectCropRatio(crop: Rectangle, imageSize: Size): CropRatio {
-    if (crop.width === imageSize.width && crop.height === imageSize.height) return null;
-    return CROP_RATIOS.find(({ ratio }) => ratio !== null && hasRatio(crop, ratio))?.ratio ?? null;
-}
-
 /** Rotates by 90° clockwise. The crop keeps its pixels, unless that would break `ratio`. */
 export function rotatePhotoEdits(edits: PhotoEdits, ratio: CropRatio, photoSize: Size): PhotoEdits {
     const { x, y, width, height } = edits.crop;

@@ -14,6 +14,12 @@ export default function ProtectedLayout(): ReactElement {
         <>
             <Stack screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="(tabs)" />
+                {/* On iOS the back swipe would take a pinch, or the drag of a left handle. */}
+                <Stack.Screen
+                    name="camera"
+                    options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+                />
+                <Stack.Screen name="editor/[itemId]" options={{ gestureEnabled: false }} />
             </Stack>
             <PendingInvite />
         </>

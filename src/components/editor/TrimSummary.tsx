@@ -1,0 +1,27 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { formatDuration } from '@/lib/format';
+import type { TrimRange } from '@/lib/mediaEdits';
+import { getTrimLengthMs } from '@/lib/trimRange';
+
+/** `7.0 s · 0:05 to 0:12`. A screen reader announces each change. */
+export function TrimSummary({ range }: { range: TrimRange }): ReactElement {
+    const { tw } = useTheme();
+    const lengthText = `${(getTrimLengthMs(range) / 1000).toFixed(1)} s`;
+    const rangeText = `${formatDuration(range.startMs)} to ${formatDuration(range.endMs)}`;
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(`${lengthText}, ${rangeText}`);
+    }, [lengthText, rangeText]);
+
+    return (
+        <Text variant="caption" color="label-secondary" isCentered style={tw`px-5 tabular-nums`}>
+            <Text variant="caption" weight="bold" style={tw`tabular-nums`}>
+                {lengthText}
+            </Text>
+            {` · ${rangeText}`}
+        </Text>
+    );
+}
