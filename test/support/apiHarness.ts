@@ -1,0 +1,94 @@
+import { afterAll, inject, onTestFinished } from 'vitest';
+import {
+    createFakeDependencies,
+    type FakeDependencyOptions,
+} from '../../dev/fake-api/fakeDependencies';
+import { createMemoryRepositories } from '../../dev/fake-api/memoryRepositories';
+import { MemoryStore } from '../../dev/fake-api/memoryStore';
+import { buildApp } from '../../server/src/buildApp';
+import { connectDatabase } from '../../server/src/db/database';
+import { createPostgresRepositories } from '../../server/src/repositories';
+import { createFakeClock } from '../fakes/clock';
+import { createFakeGeocoder } from '../fakes/geocoder';
+import { createTestDatabase } from './testDatabase';
+
+type ApiOptions = Partial<Omit<FakeDependencyOptions, 'clock'>>;
+type TableName = keyof MemoryStore;
+
+async function startApi(options: ApiOptions) {
+    const clock = createFakeClock();
+    const codeByEmail = new Map<string, string>();
+    const mailer = {
+        async sendSignInCode(email: string, code: string) {
+            codeByEmail.set(email, code);
+        },
+    };
+    const geocoder = createFakeGeocoder();
+    const dependencies = await createFakeDependencies({ mailer, geocoder, clock, ...options });
+
+    const app = buildApp(dependencies);
+    const routes: { method: string; url: string }[] = [];
+    app.addHook('onRoute', ({ method, url }) => {
+        if (method !== 'OPTIONS') routes.push({ method: String(method), url });
+    });
+
+    return {
+        url: await app.listen({ host: '127.0.0.1', port: 0 }),
+        readSignInCode: (email: string) => codeByEmail.get(email)!,
+        app,
+        routes,
+        clock,
+        dependencies,
+        async close() {
+            app.server.closeAllConnections();
+            await app.close();
+            await dependencies.removeFiles();
+        },
+    };
+}
+
+/** An API for the current test alone. Pass another API's `repositories` to share its data. */
+export async function startApiForTest(options: ApiOptions = {}) {
+    const api = await startApi(options);
+    onTestFinished(api.close);
+    return api;
+}
+
+async function setUpMemoryApi(options: ApiOptions) {
+    const store = new MemoryStore();
+    const api = await startApi({ repositories: createMemoryRepositories(store), ...options });
+    afterAll(api.close);
+    return {
+        ...api,
+        readRows: async (tableName: TableName): Promise<any[]> => store[tableName].filter({}),
+    };
+}
+
+/** For the tests in test/postgres, which also run SQL through `database`. */
+export async function setUpPostgresApi(options: ApiOptions = {}) {
+    const database = await createTestDatabase(inject('templateDatabaseName'));
+    const connection = await connectDatabase(database.url);
+    const api = await startApi({
+        repositories: createPostgresRepositories(connection),
+        ...options,
+    });
+    afterAll(async () => {
+        await api.close();
+        await connection.close();
+        await database.drop();
+    });
+    return {
+        ...api,
+        database,
+        queryAsViewer: connection.queryAsViewer,
+        readRows: (tableName: TableName): Promise<any[]> =>
+            connection.db.selectFrom(tableName).selectAll().execute(),
+    };
+}
+
+/** One API for a test file, on PostgreSQL or in memory according to the Vitest project. */
+export function setUpApi(options: ApiOptions = {}) {
+    return inject('templateDatabaseName') ? setUpPostgresApi(options) : setUpMemoryApi(options);
+}
+
+export type TestApi = Awaited<ReturnType<typeof setUpApi>>;

@@ -1,0 +1,34 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+/** A worker opens up to 21 connections, and PostgreSQL's default `max_connections` is 100. */
+const MAX_WORKER_COUNT = 4;
+
+export default defineConfig({
+    test: {
+        maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
+        // Tests share no module state, and loading the server again for each file takes a second.
+        isolate: false,
+        restoreMocks: true,
+        testTimeout: 120_000,
+        hookTimeout: 60_000,
+        projects: [
+            {
+                extends: true,
+                test: { name: 'unit', include: ['{contract,server}/{src,scripts}/**/*.test.ts'] },
+            },
+            {
+                extends: true,
+                test: { name: 'memory', include: ['test/api/**/*.test.ts'] },
+            },
+            {
+                extends: true,
+                test: {
+                    name: 'postgres',
+                    include: ['test/{api,postgres}/**/*.test.ts'],
+                    globalSetup: 'test/support/templateDatabase.ts',
+                },
+            },
+        ],
+    },
+});
