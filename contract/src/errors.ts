@@ -19,6 +19,7 @@ export const ERROR_STATUS_BY_CODE = {
     body_too_large: 413,
     media_too_large: 413,
     media_type_unsupported: 415,
+    range_invalid: 416,
     rate_limited: 429,
     internal_error: 500,
     mail_unavailable: 503,

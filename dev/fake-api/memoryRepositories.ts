@@ -12,6 +12,7 @@ import {
     createMemoryFriendshipRepository,
     createMemoryGroupRepository,
 } from './friendRepositories';
+import { createMemoryExportRepository, createMemoryMediaRepository } from './mediaRepositories';
 import type { MemoryStore } from './memoryStore';
 import {
     createMemoryAttachmentRepository,
@@ -31,11 +32,13 @@ export function createMemoryRepositories(store: MemoryStore): Repositories {
         attachments: createMemoryAttachmentRepository(store),
         blocks: createMemoryBlockRepository(store),
         comments: createMemoryCommentRepository(store),
+        export: createMemoryExportRepository(store),
         follows: createMemoryFollowRepository(store),
         friendships: createMemoryFriendshipRepository(store),
         groups: createMemoryGroupRepository(store),
         health: { checkConnection: () => Promise.resolve() },
         likes: createMemoryLikeRepository(store),
+        media: createMemoryMediaRepository(store),
         pins: createMemoryPinRepository(store),
         posts: createMemoryPostRepository(store),
         postViewers: createMemoryPostViewerRepository(store),

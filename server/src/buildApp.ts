@@ -6,9 +6,11 @@ import { registerAuthRoutes } from './auth/authRoutes';
 import { registerCommentRoutes } from './comments/commentRoutes';
 import type { AppDependencies } from './dependencies';
 import { NotFoundError } from './errors';
+import { registerExportRoutes } from './export/exportRoutes';
 import { registerBlockRoutes } from './friends/blockRoutes';
 import { registerFriendRoutes } from './friends/friendRoutes';
 import { registerInviteRoutes } from './friends/inviteRoutes';
+import { registerGeoRoutes } from './geo/geoRoutes';
 import { registerGroupRoutes } from './groups/groupRoutes';
 import { registerHealthRoutes } from './health/healthRoutes';
 import type { App } from './http/app';
@@ -17,6 +19,7 @@ import { registerResponseHeaders } from './http/headers';
 import { createLoggerOptions, logResponse } from './http/logging';
 import { compileSerializer } from './http/serialization';
 import { registerLikeRoutes } from './likes/likeRoutes';
+import { registerMediaRoutes } from './media/mediaRoutes';
 import { registerFeedRoutes } from './posts/feedRoutes';
 import { registerMapRoutes } from './posts/mapRoutes';
 import { registerPostRoutes } from './posts/postRoutes';
@@ -29,7 +32,8 @@ const MAX_PARAMETER_LENGTH = 2_000;
 /** Limits inactivity, not total duration, so that a slow upload completes. */
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
-function registerRoutes(app: App, dependencies: AppDependencies): void {
+export async function registerApi(app: App, dependencies: AppDependencies): Promise<void> {
+    await registerAccessControl(app, dependencies);
     registerHealthRoutes(app, dependencies);
     registerAuthRoutes(app, dependencies);
     registerUserRoutes(app, dependencies);
@@ -37,6 +41,8 @@ function registerRoutes(app: App, dependencies: AppDependencies): void {
     registerFriendRoutes(app, dependencies);
     registerBlockRoutes(app, dependencies);
     registerGroupRoutes(app, dependencies);
+    registerMediaRoutes(app, dependencies);
+    registerGeoRoutes(app, dependencies);
     registerPostRoutes(app, dependencies);
     registerFeedRoutes(app, dependencies);
     registerMapRoutes(app, dependencies);
@@ -44,6 +50,7 @@ function registerRoutes(app: App, dependencies: AppDependencies): void {
     registerCommentRoutes(app, dependencies);
     registerActivityRoutes(app, dependencies);
     registerReportRoutes(app, dependencies);
+    registerExportRoutes(app, dependencies);
 }
 
 /** Routes are added when the app starts, so a caller's `onRoute` hook sees all of them. */
@@ -70,9 +77,6 @@ export function buildApp(dependencies: AppDependencies): App {
     app.addHook('onResponse', logResponse);
     registerResponseHeaders(app, settings);
 
-    app.register(async (api: App) => {
-        await registerAccessControl(api, dependencies);
-        registerRoutes(api, dependencies);
-    });
+    app.register(registerApi, dependencies);
     return app;
 }

@@ -8,6 +8,7 @@ import { createSessionRepository, type SessionRepository } from './auth/sessionR
 import { createSignInCodeRepository, type SignInCodeRepository } from './auth/signInCodeRepository';
 import { createCommentRepository, type CommentRepository } from './comments/commentRepository';
 import type { QueryContext } from './db/database';
+import { createExportRepository, type ExportRepository } from './export/exportRepository';
 import { createBlockRepository, type BlockRepository } from './friends/blockRepository';
 import { createFollowRepository, type FollowRepository } from './friends/followRepository';
 import {
@@ -17,6 +18,7 @@ import {
 import { createGroupRepository, type GroupRepository } from './groups/groupRepository';
 import { createHealthRepository, type HealthRepository } from './health/healthRepository';
 import { createLikeRepository, type LikeRepository } from './likes/likeRepository';
+import { createMediaRepository, type MediaRepository } from './media/mediaRepository';
 import { createPinRepository, type PinRepository } from './posts/pinRepository';
 import { createPostRepository, type PostRepository } from './posts/postRepository';
 import {
@@ -36,11 +38,13 @@ export interface RepositorySet {
     attachments: AttachmentRepository;
     blocks: BlockRepository;
     comments: CommentRepository;
+    export: ExportRepository;
     follows: FollowRepository;
     friendships: FriendshipRepository;
     groups: GroupRepository;
     health: HealthRepository;
     likes: LikeRepository;
+    media: MediaRepository;
     pins: PinRepository;
     posts: PostRepository;
     postViewers: PostViewerRepository;
@@ -64,11 +68,13 @@ function createRepositorySet(context: QueryContext): RepositorySet {
         attachments: createAttachmentRepository(context),
         blocks: createBlockRepository(context),
         comments: createCommentRepository(context),
+        export: createExportRepository(context),
         follows: createFollowRepository(context),
         friendships: createFriendshipRepository(context),
         groups: createGroupRepository(context),
         health: createHealthRepository(context),
         likes: createLikeRepository(context),
+        media: createMediaRepository(context),
         pins: createPinRepository(context),
         posts: createPostRepository(context),
         postViewers: createPostViewerRepository(context),

@@ -4,6 +4,7 @@ import { normalizeSearchText } from '../../src/geo/searchText';
 import type { GeonamesRecord } from './geonamesRecords';
 
 const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$/;
+const COGNATE_PREFIX_LENGTH = 3;
 
 export function buildNameColumns(records: GeonamesRecord[]): NameColumns {
     const rows = records.flatMap((record, cityId) =>
@@ -20,19 +21,22 @@ export function buildNameColumns(records: GeonamesRecord[]): NameColumns {
 
 function getKindsByName({ name, asciiName, alternateNames }: GeonamesRecord): Map<string, number> {
     const kindsByName = new Map<string, number>();
-    function addName(rawName: string, kind: number): void {
-        const text = normalizeSearchText(rawName);
+    function addName(text: string, kind: number): void {
         if (text !== '') kindsByName.set(text, Math.min(kind, kindsByName.get(text) ?? kind));
     }
 
     // Each half of a bilingual name, such as Biel/Bienne, is primary too.
     const saintVariants = [name.replace(/^St\.? /, 'Saint '), name.replace(/^Saint\b/, 'St')];
     for (const primaryName of new Set([name, asciiName, ...name.split('/'), ...saintVariants])) {
-        addName(primaryName, NAME_KINDS.primary);
+        addName(normalizeSearchText(primaryName), NAME_KINDS.primary);
     }
+
+    const cognatePrefix = normalizeSearchText(name).slice(0, COGNATE_PREFIX_LENGTH);
     for (const alternateName of alternateNames) {
-        const isAirportCode = AIRPORT_CODE_PATTERN.test(alternateName);
-        addName(alternateName, isAirportCode ? NAME_KINDS.airportCode : NAME_KINDS.alternate);
+        const text = normalizeSearchText(alternateName);
+        if (AIRPORT_CODE_PATTERN.test(alternateName)) addName(text, NAME_KINDS.airportCode);
+        else if (text.startsWith(cognatePrefix)) addName(text, NAME_KINDS.cognate);
+        else addName(text, NAME_KINDS.alternate);
     }
     return kindsByName;
 }

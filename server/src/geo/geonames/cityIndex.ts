@@ -22,7 +22,8 @@ interface CityColumns {
     isDistrict: Uint8Array;
 }
 
-export const NAME_KINDS = { primary: 0, alternate: 1, airportCode: 2 };
+/** A cognate is an alternate name that starts like the primary name: Geneva for Genève. */
+export const NAME_KINDS = { primary: 0, cognate: 1, alternate: 2, airportCode: 3 };
 
 /** Columns with one row per name of a city, sorted by `text`. */
 export interface NameColumns {

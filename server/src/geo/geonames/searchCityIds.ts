@@ -11,7 +11,8 @@ const MAX_RESULT_COUNT = 10;
  */
 const SCORE_FACTORS_BY_NAME_KIND = {
     [NAME_KINDS.primary]: { whole: 3000, partial: 100 },
-    [NAME_KINDS.alternate]: { whole: 500, partial: 1 },
+    [NAME_KINDS.cognate]: { whole: 500, partial: 5 },
+    [NAME_KINDS.alternate]: { whole: 30, partial: 1 },
     [NAME_KINDS.airportCode]: { whole: 1, partial: 0 },
 };
 

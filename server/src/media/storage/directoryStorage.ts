@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { ignoreMissingFile } from '../missingFile';
+import { ignoreMissingFile } from '../storageErrors';
 import type { MediaStorage } from './mediaStorage';
 
 const SUBDIRECTORY_NAME_LENGTH = 2;
