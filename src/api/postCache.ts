@@ -60,3 +60,17 @@ export function invalidatePosts(queryClient: QueryClient): void {
     void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
     void invalidatePins(queryClient);
 }
+
+/** Shows a post that the member has just published, without waiting for the lists to refetch. */
+export function addPublishedPost(queryClient: QueryClient, post: Post): void {
+    for (const queryKey of [FEED_QUERY_KEY, [...POST_LISTS_QUERY_KEY, { type: 'own' }]]) {
+        updateCachedData<PagedPosts>(queryClient, queryKey, ({ pages }) => ({
+            pages: pages.map((page, index) => {
+                // After a lost response, the list can already hold this post or newer ones.
+                const isNewest = page.posts.every(({ createdAt }) => createdAt < post.createdAt);
+                return index === 0 && isNewest ? { ...page, posts: [post, ...page.posts] } : page;
+            }),
+        }));
+    }
+    invalidatePosts(queryClient);
+}

@@ -2,6 +2,7 @@ import { postSchema, type Post, type UpdatePostBody } from '@pinfolk/contract';
 import {
     useMutation,
     useQuery,
+    type FetchQueryOptions,
     type QueryClient,
     type UseMutationResult,
     type UseQueryResult,
@@ -9,6 +10,7 @@ import {
 import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/lib/errors';
 import { flattenPages, type PagedPosts } from '@/lib/pagedPosts';
+import type { ApiClient } from './client';
 import {
     invalidatePosts,
     POST_LISTS_QUERY_KEY,
@@ -43,14 +45,15 @@ function findListedPost(queryClient: QueryClient, postId: string): Post | undefi
         .find(({ id }) => id === postId);
 }
 
-/** `data` is null for a post that is deleted or that the member may not see. */
-export function usePostQuery(postId: string): UseQueryResult<Post | null> {
-    const { api, queryClient } = useServices();
-    return useQuery<Post | null>({
+/** Fetching it also updates or removes the post in every list. */
+export function getPostQueryOptions(
+    api: ApiClient,
+    postId: string,
+): FetchQueryOptions<Post | null> {
+    return {
         queryKey: [...POST_QUERY_KEY, postId],
-        initialData: () => findListedPost(queryClient, postId),
         staleTime: 0,
-        queryFn: async ({ signal }) => {
+        queryFn: async ({ client: queryClient, signal }) => {
             try {
                 const path = `/posts/${encodeURIComponent(postId)}`;
                 const post = await api.request('GET', path, { schema: postSchema, signal });
@@ -65,6 +68,15 @@ export function usePostQuery(postId: string): UseQueryResult<Post | null> {
                 return null;
             }
         },
+    };
+}
+
+/** `data` is null for a post that is deleted or that the member may not see. */
+export function usePostQuery(postId: string): UseQueryResult<Post | null> {
+    const { api, queryClient } = useServices();
+    return useQuery({
+        ...getPostQueryOptions(api, postId),
+        initialData: () => findListedPost(queryClient, postId),
     });
 }
 

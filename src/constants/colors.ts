@@ -8,6 +8,7 @@ const sharedColors = {
     recording: '#FF3B4E',
     /** Behind text and controls that lie on media. */
     scrim: 'rgba(0, 0, 0, 0.6)',
+    'scrim-light': 'rgba(0, 0, 0, 0.35)',
     /** Fill, border and text on the brand gradient. */
     translucent: 'rgba(255, 255, 255, 0.14)',
     'translucent-border': 'rgba(255, 255, 255, 0.28)',

@@ -2,16 +2,20 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
 import type { DeviceServices } from '@/device/deviceServices';
+import { createCommentDraftStore, type CommentDraftStore } from '@/stores/commentDraftStore';
 import { createConnectivityStore, type ConnectivityStore } from '@/stores/connectivityStore';
 import { createInviteStore, type InviteStore } from '@/stores/inviteStore';
+import { createPlacePickerStore, type PlacePickerStore } from '@/stores/placePickerStore';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
 import { createSettingsStore, type SettingsStore } from '@/stores/settingsStore';
+import { createSoundStore, type SoundStore } from '@/stores/soundStore';
 import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import { startConnectivityMonitor } from './connectivityMonitor';
 import { createDraftServices, type DraftServices } from './drafts/draftServices';
 import { startInviteLinkListener } from './inviteLinkListener';
 import { startFriendPostSync } from './friendPostSync';
 import { createMediaCaches } from './mediaCaches';
+import { createPlaceHistory, type PlaceHistory } from './placeHistory';
 import { createPlayerAllocator, type PlayerAllocator } from './playerAllocator';
 import { createQueryPersistence } from './queryPersistence';
 import { createSessionManager, type SessionManager } from './sessionManager';
@@ -26,6 +30,10 @@ export interface AppServices extends DraftServices {
     connectivityStore: ConnectivityStore;
     toastStore: ToastStore;
     inviteStore: InviteStore;
+    placePickerStore: PlacePickerStore;
+    placeHistory: PlaceHistory;
+    commentDraftStore: CommentDraftStore;
+    soundStore: SoundStore;
     playerAllocator: PlayerAllocator;
     /** Restores the session and starts the background work. Returns the function that stops it. */
     start(): () => void;
@@ -36,7 +44,10 @@ export function createAppServices(device: DeviceServices): AppServices {
     const settingsStore = createSettingsStore();
     const connectivityStore = createConnectivityStore();
     const toastStore = createToastStore();
+    const commentDraftStore = createCommentDraftStore();
     const inviteStore = createInviteStore();
+    const placePickerStore = createPlacePickerStore();
+    const placeHistory = createPlaceHistory(placePickerStore);
 
     const api = createApiClient({
         device,
@@ -58,7 +69,13 @@ export function createAppServices(device: DeviceServices): AppServices {
     const sessionManager = createSessionManager({
         secureStorage: device.secureStorage,
         sessionStore,
-        accountResources: [queryPersistence, draftPersistence, createMediaCaches(device.files)],
+        accountResources: [
+            queryPersistence,
+            draftPersistence,
+            placeHistory,
+            createMediaCaches(device.files),
+            { close: async () => commentDraftStore.setState({}, true) },
+        ],
     });
 
     return {
@@ -71,8 +88,12 @@ export function createAppServices(device: DeviceServices): AppServices {
         settingsStore,
         connectivityStore,
         toastStore,
+        commentDraftStore,
+        soundStore: createSoundStore(),
         playerAllocator: createPlayerAllocator(device.video),
         inviteStore,
+        placePickerStore,
+        placeHistory,
         start() {
             void sessionManager.restoreSession();
             const stopFunctions = [

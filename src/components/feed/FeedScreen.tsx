@@ -1,0 +1,59 @@
+import type { Post } from '@pinfolk/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { usePostListQuery } from '@/api/postLists';
+import { MeasuredView } from '@/components/editor/MeasuredView';
+import { ADD_FRIEND_ACTION } from '@/components/friends/addFriendAction';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/contexts/ThemeContext';
+import { FeedHeader } from './FeedHeader';
+import { FeedPager } from './FeedPager';
+import { FeedSkeleton } from './FeedSkeleton';
+import { useFeedPolling } from './useFeedPolling';
+import { useFeedScroll } from './useFeedScroll';
+
+export function FeedScreen(): ReactElement {
+    const { tw } = useTheme();
+    const listRef = useRef<FlashListRef<Post>>(null);
+    const query = usePostListQuery({ type: 'feed' });
+    const scroll = useFeedScroll(query, listRef);
+    useFeedPolling();
+
+    function renderContent(): ReactElement {
+        if (!query.posts) return <QueryFallback query={query} skeleton={<FeedSkeleton />} />;
+        if (query.posts.length === 0 && !query.hasNextPage) {
+            return (
+                <EmptyState
+                    title="No posts yet."
+                    message="Add a friend with a QR code"
+                    action={ADD_FRIEND_ACTION}
+                />
+            );
+        }
+        return (
+            <MeasuredView style={tw`flex-1`}>
+                {(size) => <FeedPager ref={listRef} query={query} scroll={scroll} size={size} />}
+            </MeasuredView>
+        );
+    }
+
+    return (
+        <Screen>
+            {renderContent()}
+            <FeedHeader>
+                {scroll.newPostCount > 0 && (
+                    <Button
+                        label={scroll.newPostCount === 1 ? 'New post' : 'New posts'}
+                        icon="arrow-up"
+                        size="small"
+                        onPress={scroll.scrollToTop}
+                        style={tw`elevated my-2 self-center`}
+                    />
+                )}
+            </FeedHeader>
+        </Screen>
+    );
+}

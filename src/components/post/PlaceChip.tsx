@@ -1,0 +1,36 @@
+import type { Post } from '@pinfolk/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/contexts/ThemeContext';
+import { formatPostPlace } from '@/lib/postText';
+import { buildCityHref, buildMapHref } from '@/lib/routes';
+import { navigateToTab } from '@/services/navigation';
+
+/** Opens the City Thread, or the Map for a place that is in no city. */
+export function PlaceChip({ post: { id, place } }: { post: Post }): ReactElement | null {
+    const { tw } = useTheme();
+    if (!place) return null;
+    const { cityKey } = place;
+
+    return (
+        <Touchable
+            role="link"
+            aria-label={formatPostPlace(place)}
+            onPress={() =>
+                cityKey ? router.push(buildCityHref(cityKey)) : navigateToTab(buildMapHref(id))
+            }
+            style={tw`min-h-11 max-w-full justify-center self-start`}>
+            <View
+                style={tw`flex-row items-center gap-1.5 rounded-full border border-translucent bg-scrim-light py-1.5 pr-3 pl-2.5`}>
+                <Icon name="location-sharp" size={14} color="primary" />
+                <Text variant="metadata" weight="semibold" numberOfLines={1} style={tw`shrink`}>
+                    {formatPostPlace(place)}
+                </Text>
+            </View>
+        </Touchable>
+    );
+}

@@ -1,0 +1,64 @@
+import type { Post } from '@pinfolk/contract';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CommentsButton } from '@/components/post/CommentsButton';
+import { LikeButton } from '@/components/post/LikeButton';
+import { LikesSheet } from '@/components/post/LikesSheet';
+import { PlaceChip } from '@/components/post/PlaceChip';
+import { ShowOnMapButton } from '@/components/post/ShowOnMapButton';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { AudienceRow } from './AudienceRow';
+
+const MAX_TEXT_HEIGHT_RATIO = 0.27;
+
+interface DetailPanelProps {
+    post: Post;
+    areCommentsInitiallyOpen: boolean;
+}
+
+export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps): ReactElement {
+    const { tw } = useTheme();
+    const insets = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
+    const [areLikesOpen, setAreLikesOpen] = useState(false);
+
+    return (
+        <View style={{ paddingBottom: insets.bottom }}>
+            <ScrollView
+                alwaysBounceVertical={false}
+                indicatorStyle="white"
+                style={{ maxHeight: height * MAX_TEXT_HEIGHT_RATIO }}
+                contentContainerStyle={tw`px-5 pt-1.5`}>
+                <PlaceChip post={post} />
+                {post.caption !== '' && (
+                    <Text selectable variant="caption" style={tw`pt-1 pb-2`}>
+                        {post.caption}
+                    </Text>
+                )}
+            </ScrollView>
+            {post.audience && <AudienceRow post={post} />}
+            <View style={tw`hairline-t mt-1 flex-row items-center border-separator px-3 py-1`}>
+                <LikeButton post={post} layout="row" />
+                <CommentsButton
+                    post={post}
+                    layout="row"
+                    isInitiallyOpen={areCommentsInitiallyOpen}
+                />
+                <ShowOnMapButton post={post} />
+                {post.likeCount > 0 && (
+                    <Button
+                        label="Who liked"
+                        variant="plain"
+                        size="medium"
+                        onPress={() => setAreLikesOpen(true)}
+                        style={tw`ml-auto shrink px-2`}
+                    />
+                )}
+            </View>
+            {areLikesOpen && <LikesSheet post={post} onClose={() => setAreLikesOpen(false)} />}
+        </View>
+    );
+}
