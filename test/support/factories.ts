@@ -105,10 +105,14 @@ export function createGroup(owner: Member, fields: Partial<CreateGroupBody> = {}
     return owner.request<Group>('POST', '/groups', { name: 'Family', ...fields });
 }
 
-function uploadMedia(member: Member, content: Buffer, query = '') {
+export function createUploadBody(content: Buffer) {
     const body = new FormData();
     body.append('file', new Blob([new Uint8Array(content)]), 'upload');
-    return member.request<MediaItem>('POST', `/media${query}`, body);
+    return body;
+}
+
+function uploadMedia(member: Member, content: Buffer, query = '') {
+    return member.request<MediaItem>('POST', `/media${query}`, createUploadBody(content));
 }
 
 export async function uploadPhoto(member: Member, options?: Parameters<typeof createJpeg>[0]) {
