@@ -1,11 +1,7 @@
-import type { Audience, PlaceInput } from '@pinfolk/contract';
+import type { PlaceInput } from '@pinfolk/contract';
+import { ALL_FRIENDS, type AudienceSelection } from './audience';
 import type { DraftItem } from './draftItem';
 import type { DraftState } from './draftState';
-
-export interface AudienceSelection {
-    audience: Audience;
-    groupIds: string[];
-}
 
 /** What the member chooses besides the media, and can still change after publishing. */
 export interface PostFields extends AudienceSelection {
@@ -27,7 +23,7 @@ export interface Draft extends PostFields {
 export function createEmptyDraft(
     id: string,
     ownerId: string,
-    { audience, groupIds }: AudienceSelection = { audience: 'all', groupIds: [] },
+    { audience, groupIds }: AudienceSelection = ALL_FRIENDS,
 ): Draft {
     return {
         id,

@@ -20,6 +20,7 @@ export default function ProtectedLayout(): ReactElement {
                     options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
                 />
                 <Stack.Screen name="editor/[itemId]" options={{ gestureEnabled: false }} />
+                <Stack.Screen name="composer" options={{ fullScreenGestureEnabled: false }} />
             </Stack>
             <PendingInvite />
         </>

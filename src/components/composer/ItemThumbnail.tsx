@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/ServicesContext';
@@ -40,7 +40,7 @@ function ItemImage({ item, width, height }: ItemThumbnailProps): ReactElement {
 }
 
 /** An item with its edits applied, cropped to fill the given size. Decorative. */
-export function ItemThumbnail(props: ItemThumbnailProps): ReactElement {
+export const ItemThumbnail = memo(function ItemThumbnail(props: ItemThumbnailProps): ReactElement {
     const { tw } = useTheme();
     return (
         <View
@@ -52,4 +52,4 @@ export function ItemThumbnail(props: ItemThumbnailProps): ReactElement {
             <ItemImage {...props} />
         </View>
     );
-}
+});

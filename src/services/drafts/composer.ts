@@ -101,7 +101,7 @@ export function createComposer({ device, draftStore, toastStore }: ComposerDepen
             const index = draft.items.indexOf(item);
             changeDraft(draft, { items: draft.items.filter(({ id }) => id !== itemId) });
             showToast({
-                message: item.type === 'photo' ? 'Photo removed.' : 'Video removed.',
+                message: item.type === 'photo' ? 'Photo removed' : 'Video removed',
                 action: { label: 'Undo', onPress: () => addItem(draft.id, item, index) },
             });
         },

@@ -32,12 +32,15 @@ interface DraftServicesDependencies {
 export function createDraftServices(
     appDependencies: DraftServicesDependencies,
 ): DraftServices & { draftPersistence: AccountResource } {
-    const { device, queryClient } = appDependencies;
+    const { device, queryClient, toastStore } = appDependencies;
     const dependencies = {
         ...appDependencies,
         files: device.files,
         draftStore: createDraftStore(),
-        onPublished: (post: Post): void => addPublishedPost(queryClient, post),
+        onPublished(post: Post): void {
+            addPublishedPost(queryClient, post);
+            toastStore.getState().showToast({ message: 'Post shared', tone: 'success' });
+        },
         onDeleted(postId: string): void {
             removeCachedPost(queryClient, postId);
             invalidatePosts(queryClient);

@@ -1,0 +1,51 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { LocationField } from '@/components/place/LocationField';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { useTheme } from '@/contexts/ThemeContext';
+import { describeCaptionError } from '@/lib/captionValidation';
+import type { PostFields } from '@/lib/draft';
+import { AudienceField } from './AudienceField';
+import { CaptionField } from './CaptionField';
+
+interface PostFormProps {
+    fields: PostFields;
+    onChange(changes: Partial<PostFields>): void;
+    submitAction: ButtonProps;
+    /** The post's media, above the fields. */
+    children: ReactNode;
+}
+
+/** Caption, place and audience over a pinned button, for a draft or a published post. */
+export function PostForm({
+    fields,
+    onChange,
+    submitAction,
+    children,
+}: PostFormProps): ReactElement {
+    const { tw } = useTheme();
+    const [isLocating, setIsLocating] = useState(false);
+    const isIncomplete = isLocating || describeCaptionError(fields.caption) !== undefined;
+
+    return (
+        <>
+            <FormScrollView contentContainerStyle={tw`pb-4`}>
+                {children}
+                <CaptionField
+                    value={fields.caption}
+                    onChange={(caption) => onChange({ caption })}
+                />
+                <LocationField
+                    value={fields.place}
+                    onChange={(place) => onChange({ place })}
+                    onLocatingChange={setIsLocating}
+                />
+                <AudienceField value={fields} onChange={onChange} />
+            </FormScrollView>
+            <Footer>
+                <Button {...submitAction} isDisabled={isIncomplete || submitAction.isDisabled} />
+            </Footer>
+        </>
+    );
+}
