@@ -1,4 +1,4 @@
-const INITIAL_BACKOFF_MS = 5_000;
+const INITIAL_BACKOFF_MS = 3_000;
 const MAX_BACKOFF_MS = 15 * 60_000;
 
 export type DraftState =

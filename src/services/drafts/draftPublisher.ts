@@ -40,6 +40,7 @@ async function uploadMissingFiles(attempt: PublishAttempt): Promise<void> {
     const totalBytes = storedBytes + sumByteCounts(uploads);
 
     for (const { itemId, part, source, byteCount } of uploads) {
+        requireDraft(attempt);
         onProgress(storedBytes / totalBytes);
         const { key } = await uploadWithInactivityTimeout(api, source, {
             signal,

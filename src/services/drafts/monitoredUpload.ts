@@ -1,4 +1,5 @@
 import type { MediaItem } from '@pinfolk/contract';
+import { noop } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
 import type { TransferProgress } from '@/device/files';
 import { ConnectionError } from '@/lib/errors';
@@ -19,39 +20,45 @@ interface MonitorOptions {
 }
 
 /** Uploads one file. However long it takes, it times out only when no byte is transferred. */
-export function uploadWithInactivityTimeout(
+export async function uploadWithInactivityTimeout(
     api: Pick<ApiClient, 'uploadMedia'>,
     source: UploadSource,
     { signal, onProgress }: MonitorOptions,
 ): Promise<MediaItem> {
     const controller = new AbortController();
-    let timer: ReturnType<typeof setInterval> | undefined;
-    let idleMs = 0;
+    let rejectUpload: (error: Error) => void = noop;
+    let isPending = true;
     let isBodySent = false;
+    let idleMs = 0;
 
-    function handleProgress({ transferredBytes, totalBytes }: TransferProgress): void {
-        if (controller.signal.aborted) return;
-        idleMs = 0;
-        isBodySent = transferredBytes === totalBytes;
-        onProgress(transferredBytes);
+    function interruptUpload(): void {
+        rejectUpload(new ConnectionError(`upload was interrupted after ${idleMs} idle ms`));
+        // On iOS, a cancellation that races the response crashes the app.
+        if (!isBodySent) controller.abort();
     }
 
-    return new Promise<MediaItem>((resolve, reject) => {
-        if (signal.aborted) return reject(new Error('signal was aborted before the upload'));
-        signal.addEventListener('abort', () => controller.abort());
+    function handleProgress({ transferredBytes, totalBytes }: TransferProgress): void {
+        idleMs = 0;
+        isBodySent = transferredBytes === totalBytes;
+        if (isPending) onProgress(transferredBytes);
+    }
 
-        // Intervals are counted, not clock time: iOS keeps uploading while it suspends the app.
-        timer = setInterval(() => {
-            idleMs += CHECK_INTERVAL_MS;
-            if (idleMs < INACTIVITY_TIMEOUT_MS) return;
-            reject(new ConnectionError(`upload made no progress for ${idleMs} ms`));
-            // On iOS, a cancellation that races the response crashes the app.
-            if (!isBodySent) controller.abort();
-        }, CHECK_INTERVAL_MS);
+    // Intervals are counted, not clock time: iOS keeps uploading while it suspends the app.
+    const timer = setInterval(() => {
+        idleMs += CHECK_INTERVAL_MS;
+        if (idleMs >= INACTIVITY_TIMEOUT_MS) interruptUpload();
+    }, CHECK_INTERVAL_MS);
+    signal.addEventListener('abort', interruptUpload);
 
-        api.uploadMedia({ ...source, signal: controller.signal, onProgress: handleProgress }).then(
-            resolve,
-            reject,
-        );
-    }).finally(() => clearInterval(timer));
+    try {
+        return await new Promise((resolve, reject) => {
+            rejectUpload = reject;
+            const options = { ...source, signal: controller.signal, onProgress: handleProgress };
+            api.uploadMedia(options).then(resolve, reject);
+        });
+    } finally {
+        isPending = false;
+        clearInterval(timer);
+        signal.removeEventListener('abort', interruptUpload);
+    }
 }

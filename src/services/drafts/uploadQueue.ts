@@ -126,6 +126,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
             ];
             return () => {
                 isStarted = false;
+                attempt?.controller.abort();
                 clearTimeout(backoffTimer);
                 appStateSubscription.remove();
                 unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
