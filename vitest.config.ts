@@ -15,7 +15,13 @@ export default defineConfig({
         projects: [
             {
                 extends: true,
-                test: { name: 'unit', include: ['{contract,server}/{src,scripts}/**/*.test.ts'] },
+                test: {
+                    name: 'unit',
+                    include: [
+                        '{contract,server}/{src,scripts}/**/*.test.ts',
+                        'dev/openapi/*.test.ts',
+                    ],
+                },
             },
             {
                 extends: true,

@@ -11,7 +11,7 @@ function toPredicate<Row>(condition: Condition<Row>): (row: Row) => boolean {
 
 /** Rows are replaced, never mutated, so a returned row is a snapshot as in a database. */
 class MemoryTable<Row> {
-    private rows: Row[] = [];
+    rows: Row[] = [];
 
     insert(...rows: Row[]): void {
         this.rows.push(...rows);

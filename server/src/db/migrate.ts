@@ -16,5 +16,11 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
     await db.destroy();
-    if (error) throw error;
+    if (error) {
+        // A refused connection to `localhost` is an AggregateError with a code and no message.
+        const { message, code } = error as NodeJS.ErrnoException;
+        throw new Error(`cannot open the database at DATABASE_URL: ${message || code}`, {
+            cause: error,
+        });
+    }
 }
