@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { MediaError } from '@/components/ui/MediaError';
+import { MeasuredView } from '@/components/ui/MeasuredView';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { CROP_RATIOS } from '@/lib/cropGeometry';
@@ -11,7 +12,6 @@ import { CropStepButtons } from './CropStepButtons';
 import { EditorHeader } from './EditorHeader';
 import { EditorTool } from './EditorTool';
 import { EditorToolbar } from './EditorToolbar';
-import { MeasuredView } from './MeasuredView';
 import { usePhotoEditor, type PhotoEditorState } from './usePhotoEditor';
 
 function RatioChips({ editor }: { editor: PhotoEditorState }): ReactElement {

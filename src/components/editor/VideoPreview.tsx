@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { PlaybackError } from '@/components/playback/PlaybackError';
 import { PlaybackView } from '@/components/playback/PlaybackView';
 import { Icon } from '@/components/ui/Icon';
+import { MeasuredView } from '@/components/ui/MeasuredView';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fitSize } from '@/lib/cropGeometry';
 import type { Size } from '@/lib/mediaEdits';
 import type { TrimmedPlayback } from '@/services/trimmedPlayback';
-import { MeasuredView } from './MeasuredView';
 
 interface VideoPreviewProps {
     videoSize: Size;

@@ -2,7 +2,7 @@ import type { Post } from '@pinfolk/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { usePostListQuery } from '@/api/postLists';
-import { MeasuredView } from '@/components/editor/MeasuredView';
+import { MeasuredView } from '@/components/ui/MeasuredView';
 import { ADD_FRIEND_ACTION } from '@/components/friends/addFriendAction';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -44,6 +44,7 @@ export function SeekBar({ playback }: { playback: TrimmedPlayback }): ReactEleme
     }
 
     const gesture = Gesture.Pan()
+        .withTestId('seek-pan')
         .minDistance(0)
         .onBegin(handleDrag)
         .onUpdate(handleDrag)

@@ -2,16 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePostQuery } from '@/api/posts';
-import { MeasuredView } from '@/components/editor/MeasuredView';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { MeasuredView } from '@/components/ui/MeasuredView';
+import { PostUnavailableScreen } from '@/components/post/PostUnavailableScreen';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
-import { Header } from '@/components/ui/Header';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
-import { navigateBack } from '@/services/navigation';
 import { DetailCarousel } from './DetailCarousel';
 import { DetailHeader } from './DetailHeader';
 import { DetailPanel } from './DetailPanel';
@@ -46,19 +44,7 @@ export function PostDetailScreen(): ReactElement {
     if (post === undefined) {
         return <FallbackScreen title="Post" query={postQuery} skeleton={<DetailSkeleton />} />;
     }
-    if (post === null) {
-        return (
-            <Screen>
-                <Header title="Post" />
-                <EmptyState
-                    icon="eye-off-outline"
-                    title="This post isn't available"
-                    message="It was deleted, or it isn't shared with you."
-                    action={{ label: 'Go back', onPress: navigateBack }}
-                />
-            </Screen>
-        );
-    }
+    if (post === null) return <PostUnavailableScreen title="Post" />;
     return (
         <Screen>
             <DetailHeader post={post} />
