@@ -11,6 +11,8 @@ import { ThemeScope } from '@/contexts/ThemeContext';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useStartup } from '@/hooks/useStartup';
 
+export { RecoveryScreen as ErrorBoundary } from '@/components/navigation/RecoveryScreen';
+
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {

@@ -90,3 +90,9 @@ export const AVATAR_COLORS = [
     '#4D7C0F',
     '#A21CAF',
 ] as const;
+
+/** Behind the label and the icon of a grid cell. */
+export const GRID_CELL_SCRIM = {
+    colors: ['#00000030', '#00000000', '#00000000', '#000000B8'],
+    locations: [0, 0.25, 0.58, 1],
+} as const;

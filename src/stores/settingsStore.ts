@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ColorScheme } from '@/constants/colors';
 
-export type AppearanceSetting = 'system' | ColorScheme;
+type AppearanceSetting = 'system' | ColorScheme;
 
 /** Settings of the device, which hold nothing of an account and survive sign-out. */
 interface SettingsState {

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTheme } from '@/contexts/ThemeContext';
+import { buildFriendHref } from '@/lib/routes';
 
 interface FriendRowProps {
     friend: Friend;
@@ -33,7 +34,7 @@ export function FriendRow({ friend, groups, onOpenOptions }: FriendRowProps): Re
                     style={tw`-mr-3`}
                 />
             }
-            onPress={() => router.push(`/friend/${friend.id}`)}
+            onPress={() => router.push(buildFriendHref(friend.id))}
         />
     );
 }

@@ -1,14 +1,19 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useExportMutation } from '@/api/account';
 import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetMessage, type SheetMessageProps } from '@/components/ui/SheetMessage';
 import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { TransferProgress } from '@/device/files';
 
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
+    const { tw } = useTheme();
     const { sharing } = useServices().device;
     const exportData = useExportMutation();
-    const [downloadedBytes, setDownloadedBytes] = useState(0);
+    const [progress, setProgress] = useState<TransferProgress | null>(null);
     const abortControllerRef = useRef<AbortController>(null);
 
     useEffect(() => () => abortControllerRef.current?.abort(), []);
@@ -19,17 +24,18 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
 
     function startDownload(): void {
         abortControllerRef.current = new AbortController();
-        setDownloadedBytes(0);
+        setProgress(null);
         exportData.mutate(
             {
                 signal: abortControllerRef.current.signal,
-                onProgress: ({ transferredBytes }) => setDownloadedBytes(transferredBytes),
+                onProgress: setProgress,
             },
             { onSuccess: shareArchive },
         );
     }
 
-    const size = `${Math.max(0.1, downloadedBytes / 1_000_000).toFixed(1)} MB`;
+    const totalBytes = progress?.totalBytes;
+    const percent = totalBytes ? Math.floor((100 * progress.transferredBytes) / totalBytes) : 0;
     const messagesByStatus: Record<typeof exportData.status, SheetMessageProps> = {
         idle: {
             icon: 'download',
@@ -41,14 +47,16 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
         pending: {
             icon: 'download',
             tone: 'primary',
-            title: downloadedBytes === 0 ? 'Preparing your file' : `${size} so far`,
+            title: totalBytes
+                ? `${percent}% of ${Math.ceil(totalBytes / 1_000_000)} MB`
+                : 'Preparing your file',
             message: 'Keep this open until it finishes.',
         },
         success: {
             icon: 'checkmark',
             tone: 'primary',
             title: 'Your data is ready',
-            message: `The file is ${size}. Save it somewhere private.`,
+            message: 'Save the file somewhere private.',
         },
         error: {
             icon: 'cloud-offline-outline',
@@ -75,6 +83,11 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
     return (
         <Sheet onClose={onClose} footer={footer}>
             <SheetMessage {...messagesByStatus[exportData.status]} />
+            {exportData.isPending && (
+                <View style={tw`px-5 py-2`}>
+                    <ProgressBar percent={percent} accessibilityLabel="Download progress" />
+                </View>
+            )}
         </Sheet>
     );
 }

@@ -4,14 +4,14 @@ import { QueryFallback } from './QueryFallback';
 import { Screen } from './Screen';
 
 interface FallbackScreenProps extends ComponentProps<typeof QueryFallback> {
-    title: string;
+    title?: string;
 }
 
-/** A whole stack screen for a form whose initial values have not loaded. */
+/** Stands in for a stack screen whose data has not loaded. */
 export function FallbackScreen({ title, ...fallbackProps }: FallbackScreenProps): ReactElement {
     return (
         <Screen>
-            <Header title={title} />
+            <Header title={title} hasSeparator={title !== undefined} />
             <QueryFallback {...fallbackProps} />
         </Screen>
     );

@@ -8,8 +8,8 @@ import { Text } from './Text';
 
 interface HeaderProps {
     title?: string;
-    /** `close` is for a task that the member finishes or abandons. */
-    dismissal?: 'back' | 'close';
+    /** `close` is for a task that the member finishes or abandons, `none` for a tab. */
+    dismissal?: 'back' | 'close' | 'none';
     onDismiss?(): void;
     /** An IconButton, or a plain medium Button. */
     action?: ReactNode;
@@ -26,12 +26,14 @@ export function Header(props: HeaderProps): ReactElement {
         <View style={[{ paddingTop: insets.top }, hasSeparator && tw`hairline-b border-separator`]}>
             <View style={tw`min-h-13 flex-row items-center px-1.5`}>
                 <View style={tw`min-w-11 grow basis-0 items-start`}>
-                    <IconButton
-                        icon={dismissal === 'back' ? 'chevron-back' : 'close'}
-                        iconSize={26}
-                        accessibilityLabel={dismissal === 'back' ? 'Back' : 'Close'}
-                        onPress={onDismiss}
-                    />
+                    {dismissal !== 'none' && (
+                        <IconButton
+                            icon={dismissal === 'back' ? 'chevron-back' : 'close'}
+                            iconSize={26}
+                            accessibilityLabel={dismissal === 'back' ? 'Back' : 'Close'}
+                            onPress={onDismiss}
+                        />
+                    )}
                 </View>
                 {title !== undefined && (
                     <Text

@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { reportError } from '@/services/crashReporting';
+
+/** Replaces the whole app after a render error. `retry` mounts it again. */
+export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+    const { tw } = useTheme();
+    const { crashReporter } = useServices().device;
+
+    useEffect(() => {
+        reportError(crashReporter, error);
+        SplashScreen.hide();
+    }, [crashReporter, error]);
+
+    return (
+        <SafeAreaView style={tw`flex-1 bg-canvas`}>
+            <StatusBar style="light" />
+            <EmptyState
+                icon="bandage-outline"
+                title="Something went wrong"
+                message="Your posts and drafts are safe."
+                action={{ label: 'Restart Pinfolk', icon: 'refresh', onPress: retry }}
+            />
+        </SafeAreaView>
+    );
+}
