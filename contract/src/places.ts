@@ -35,7 +35,7 @@ export const placeSchema = coordinatesSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-const geocodedPlaceSchema = placeSchema.extend({
+export const geocodedPlaceSchema = placeSchema.extend({
     regionName: z.string(),
     cityCenter: coordinatesSchema.nullable(),
 });

@@ -38,7 +38,7 @@ export function ignoreNotFound(error: unknown): void {
     if (!hasErrorCode(error, 'not_found')) throw error;
 }
 
-function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
+export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
     return queryClient
         .getQueriesData<PagedPosts>({ queryKey: POST_LISTS_QUERY_KEY })
         .flatMap(([, list]) => flattenPages(list?.pages ?? []))

@@ -74,6 +74,12 @@ export const CAMERA_SCRIM = {
     locations: [0, 0.14, 0.52, 0.76, 1],
 } as const;
 
+/** Behind the status bar and the title on the cover of a City Thread. */
+export const COVER_SCRIM = {
+    colors: ['#00000080', '#00000014', '#00000080', '#000000B8'],
+    locations: [0, 0.38, 0.68, 1],
+} as const;
+
 export const ILLUSTRATION_GRADIENTS = {
     left: ['#0891B2', '#083344'],
     right: ['#7C3AED', '#2E1065'],

@@ -13,6 +13,7 @@ interface Theme {
 const customUtilities = plugin(({ addUtilities }) => {
     addUtilities({
         elevated: { boxShadow: '0 2px 12px rgba(0, 0, 0, 0.16)' },
+        raised: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.28)' },
         'hairline-t': { borderTopWidth: StyleSheet.hairlineWidth },
         'hairline-b': { borderBottomWidth: StyleSheet.hairlineWidth },
     });

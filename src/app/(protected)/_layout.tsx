@@ -21,6 +21,10 @@ export default function ProtectedLayout(): ReactElement {
                 />
                 <Stack.Screen name="editor/[itemId]" options={{ gestureEnabled: false }} />
                 <Stack.Screen name="composer" options={{ fullScreenGestureEnabled: false }} />
+                <Stack.Screen
+                    name="place-picker/adjust"
+                    options={{ fullScreenGestureEnabled: false }}
+                />
             </Stack>
             <PendingInvite />
         </>

@@ -1,0 +1,53 @@
+import { RECENT_POST_DAYS, type Post } from '@pinfolk/contract';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MediaImage } from '@/components/ui/MediaImage';
+import { Text } from '@/components/ui/Text';
+import { BRAND_GRADIENT, COVER_SCRIM } from '@/constants/colors';
+import { useTheme } from '@/contexts/ThemeContext';
+import { selectCoverItem } from '@/lib/cityThread';
+import { getImageKey } from '@/lib/postMedia';
+
+/** Without the status bar. */
+export const COVER_HEIGHT = 200;
+
+interface CityCoverProps {
+    cityName: string;
+    posts: Post[];
+}
+
+export function CityCover({ cityName, posts }: CityCoverProps): ReactElement {
+    const { tw } = useTheme();
+    const insets = useSafeAreaInsets();
+    const coverItem = selectCoverItem(posts);
+    const countryName = posts[0]?.place?.countryName;
+
+    return (
+        <View
+            style={[
+                tw`justify-end px-5 pb-4`,
+                { minHeight: insets.top + COVER_HEIGHT, paddingTop: insets.top + 56 },
+            ]}>
+            <LinearGradient colors={BRAND_GRADIENT} style={tw`absolute inset-0`} />
+            {coverItem && (
+                <>
+                    <MediaImage
+                        mediaKey={getImageKey(coverItem)}
+                        size="medium"
+                        thumbhash={coverItem.thumbhash}
+                        style={tw`absolute inset-0`}
+                    />
+                    <LinearGradient {...COVER_SCRIM} style={tw`absolute inset-0`} />
+                </>
+            )}
+            <Text role="heading" variant="largeTitle" color="white">
+                {cityName}
+            </Text>
+            <Text color="white">
+                {countryName ? `${countryName} · last` : 'Last'} {RECENT_POST_DAYS} days
+            </Text>
+        </View>
+    );
+}

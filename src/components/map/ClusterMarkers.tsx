@@ -1,0 +1,63 @@
+import { isInBoundingBox, type Pin } from '@pinfolk/contract';
+import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { MapViewport } from '@/device/map';
+import { expandBounds } from '@/lib/map/camera';
+import { formatGroupTitle } from '@/lib/map/cityGroups';
+import { clusterPins, selectLabeledClusters } from '@/lib/map/clustering';
+import { CityLabel } from './CityLabel';
+import { PhotoMarker } from './PhotoMarker';
+import type { PinActions } from './usePinNavigation';
+
+interface ClusterMarkersProps {
+    pins: Pin[];
+    viewport: MapViewport;
+    highlightedPostId: string | undefined;
+    actions: PinActions;
+}
+
+/** The map keeps a marker as a bitmap, so each `key` holds everything that changes its look. */
+export function ClusterMarkers(props: ClusterMarkersProps): ReactElement {
+    const { pins, viewport, highlightedPostId, actions } = props;
+    const { colorScheme } = useTheme();
+    // A thumbnail that failed offline can load once the server is back.
+    const isOnline = useStore(useServices().connectivityStore, (state) => state.isServerReachable);
+    const clusters = useMemo(() => clusterPins(pins, viewport.zoom), [pins, viewport.zoom]);
+    const expandedBounds = expandBounds(viewport.bounds);
+    const nearbyClusters = clusters.filter((cluster) => isInBoundingBox(cluster, expandedBounds));
+    const visibleClusters = clusters.filter((cluster) => isInBoundingBox(cluster, viewport.bounds));
+
+    return (
+        <>
+            {nearbyClusters.map((cluster) => {
+                const isHighlighted = cluster.pins.some((pin) => pin.postId === highlightedPostId);
+                return (
+                    <PhotoMarker
+                        key={[
+                            cluster.pins[0].postId,
+                            cluster.pins.length,
+                            isHighlighted,
+                            isOnline,
+                        ].join()}
+                        cluster={cluster}
+                        isHighlighted={isHighlighted}
+                        onPress={() => actions.openPosts(cluster.pins)}
+                    />
+                );
+            })}
+            {selectLabeledClusters(visibleClusters).map((cluster) => (
+                <CityLabel
+                    key={[
+                        cluster.pins[0].postId,
+                        formatGroupTitle(cluster.pins),
+                        colorScheme,
+                    ].join()}
+                    cluster={cluster}
+                    onPress={() => actions.openCity(cluster.pins)}
+                />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,25 @@
+import { RECENT_POST_DAYS, type Group } from '@pinfolk/contract';
+import { router } from 'expo-router';
+import type { PinScope } from '@/api/pins';
+import type { ButtonProps } from '@/components/ui/Button';
+
+export interface MapMessage {
+    title: string;
+    message: string;
+    action?: ButtonProps;
+}
+
+/** What a map says when it has no pin anywhere. */
+export function getEmptyMapMessage(scope: PinScope, group: Group | undefined): MapMessage {
+    if (group || scope.type === 'friend') {
+        return {
+            title: group ? `Nothing from ${group.name}` : 'No places yet',
+            message: `No posts with a location in the last ${RECENT_POST_DAYS} days.`,
+        };
+    }
+    return {
+        title: 'No places yet',
+        message: 'Posts with a location show up here.',
+        action: { label: 'New post', onPress: () => router.navigate('/camera') },
+    };
+}

@@ -1,0 +1,42 @@
+import type { GeocodedPlace } from '@pinfolk/contract';
+import type { ReactElement } from 'react';
+import { usePlaceSearchQuery } from '@/api/places';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { PlaceResultRow } from './PlaceResultRow';
+
+interface PlaceSearchResultsProps {
+    searchText: string;
+    onSelect(place: GeocodedPlace): void;
+}
+
+export function PlaceSearchResults({
+    searchText,
+    onSelect,
+}: PlaceSearchResultsProps): ReactElement {
+    const query = usePlaceSearchQuery(searchText);
+    if (!query.data) return <QueryFallback query={query} isInline />;
+
+    if (query.data.length === 0) {
+        return (
+            <EmptyState
+                isInline
+                icon="search-outline"
+                title="No places found"
+                message="Search for the nearest city or town. You can then move the pin and name the spot."
+            />
+        );
+    }
+    return (
+        <>
+            {query.data.map((place) => (
+                <PlaceResultRow
+                    key={[place.name, place.lat, place.lon].join()}
+                    place={place}
+                    icon="location-outline"
+                    onSelect={onSelect}
+                />
+            ))}
+        </>
+    );
+}
