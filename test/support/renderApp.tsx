@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, usePathname, type ExpoRootProps } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
@@ -51,8 +51,8 @@ function PathnameObserver({ children }: PropsWithChildren) {
 
 let appProcess: ReturnType<typeof startAppProcess> | undefined;
 
-function terminateApp() {
-    cleanup();
+async function terminateApp() {
+    await cleanupAsync();
     appProcess?.terminate();
     focusManager.setFocused(undefined);
 }
@@ -70,7 +70,7 @@ interface RenderAppOptions {
 /** Terminates the running app, launches the real routes, and waits for the first screen. */
 export async function renderApp(options: RenderAppOptions = {}) {
     const { member, device = createFakeDevice(), url } = options;
-    terminateApp();
+    await terminateApp();
     if (member) {
         const { token, id: userId, hasProfile } = member;
         await saveSession(device.secureStorage, { token, userId, hasProfile });

@@ -2,26 +2,19 @@ import { act } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Dimensions, Pressable, View } from 'react-native';
 import type { MapCamera, MapHandle, MapMarkerProps, MapViewport, MapViewProps } from '@/device/map';
+import { applyScreenOffset, TILE_SIZE } from '@/lib/map/projection';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
-
-function wrapLongitude(lon: number) {
-    return ((lon + 540) % 360) - 180;
-}
-
-/** Returns what a Web Mercator map that fills the window shows. */
+/** Returns what a map that fills the window shows. */
 function computeViewport({ center, zoom }: MapCamera): MapViewport {
     const { width, height } = Dimensions.get('window');
-    const worldSize = 256 * 2 ** zoom;
-    const halfWidthDegrees = (180 * width) / worldSize;
-    const showsAllLongitudes = halfWidthDegrees >= 180;
-    const centerY = Math.asinh(Math.tan(center.lat / DEGREES_PER_RADIAN));
-    const halfHeight = (Math.PI * height) / worldSize;
+    const northWest = applyScreenOffset(center, { x: -width / 2, y: -height / 2 }, zoom);
+    const southEast = applyScreenOffset(center, { x: width / 2, y: height / 2 }, zoom);
+    const showsAllLongitudes = width >= TILE_SIZE * 2 ** zoom;
     const bounds = {
-        west: showsAllLongitudes ? -180 : wrapLongitude(center.lon - halfWidthDegrees),
-        east: showsAllLongitudes ? 180 : wrapLongitude(center.lon + halfWidthDegrees),
-        south: Math.atan(Math.sinh(centerY - halfHeight)) * DEGREES_PER_RADIAN,
-        north: Math.atan(Math.sinh(centerY + halfHeight)) * DEGREES_PER_RADIAN,
+        west: showsAllLongitudes ? -180 : northWest.lon,
+        east: showsAllLongitudes ? 180 : southEast.lon,
+        south: southEast.lat,
+        north: northWest.lat,
     };
     return { center, zoom, bounds };
 }
