@@ -41,6 +41,11 @@ async function startServer(config: Config): Promise<void> {
     };
 
     const app = buildApp(dependencies);
+    // Closing the server leaves a busy keep-alive connection open after its response.
+    app.addHook('onResponse', async () => {
+        if (!app.server.listening) app.server.closeIdleConnections();
+    });
+
     const stopPurgeJob = startPurgeJob(dependencies, app.log);
     closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
         if (err) app.log.fatal({ err }, 'uncaught error');

@@ -1,3 +1,4 @@
+import type { RouteOptions } from 'fastify';
 import { afterAll, inject, onTestFinished } from 'vitest';
 import {
     createFakeDependencies,
@@ -10,7 +11,7 @@ import { connectDatabase } from '../../server/src/db/database';
 import { createPostgresRepositories } from '../../server/src/repositories';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeGeocoder } from '../fakes/geocoder';
-import { createTestDatabase } from './testDatabase';
+import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 type ApiOptions = Partial<Omit<FakeDependencyOptions, 'clock'>>;
 type TableName = keyof MemoryStore;
@@ -27,9 +28,9 @@ async function startApi(options: ApiOptions) {
     const dependencies = await createFakeDependencies({ mailer, geocoder, clock, ...options });
 
     const app = buildApp(dependencies);
-    const routes: { method: string; url: string }[] = [];
-    app.addHook('onRoute', ({ method, url }) => {
-        if (method !== 'OPTIONS') routes.push({ method: String(method), url });
+    const routes: RouteOptions[] = [];
+    app.addHook('onRoute', (route) => {
+        if (route.method !== 'OPTIONS') routes.push(route);
     });
 
     return {
@@ -65,8 +66,9 @@ async function setUpMemoryApi(options: ApiOptions) {
 }
 
 /** For the tests in test/postgres, which also run SQL through `database`. */
-export async function setUpPostgresApi(options: ApiOptions = {}) {
-    const database = await createTestDatabase(inject('templateDatabaseName'));
+export async function setUpPostgresApi(options: ApiOptions = {}, customDatabase?: TestDatabase) {
+    const database = customDatabase ?? (await createTestDatabase(inject('templateDatabaseName')));
+    await database.query(`alter database ${database.name} set synchronous_commit = off`);
     const connection = await connectDatabase(database.url);
     const api = await startApi({
         repositories: createPostgresRepositories(connection),
