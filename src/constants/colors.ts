@@ -70,8 +70,17 @@ export const FEED_SCRIMS = {
 
 /** Behind the status bar and the controls of the Camera. */
 export const CAMERA_SCRIM = {
-    colors: ['#00000066', '#00000000', '#00000000', '#0000009E', '#000000CC'],
-    locations: [0, 0.14, 0.52, 0.76, 1],
+    colors: [
+        '#00000070',
+        '#00000028',
+        '#00000000',
+        '#00000000',
+        '#00000014',
+        '#0000004D',
+        '#0000009E',
+        '#000000CC',
+    ],
+    locations: [0, 0.09, 0.22, 0.46, 0.55, 0.65, 0.78, 1],
 } as const;
 
 /** Behind the status bar and the title on the cover of a City Thread. */

@@ -9,6 +9,9 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 /** Layouts are designed to hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for controls that share a screen with media, which must stay visible. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
 export const TEXT_VARIANTS = {
     largeTitle: { fontSize: 34, lineHeight: 41, letterSpacing: -0.8, weight: 'bold' },
     title: { fontSize: 24, lineHeight: 30, letterSpacing: -0.3, weight: 'bold' },

@@ -48,7 +48,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
                     )}
                 </>
             )}
-            <View style={tw`flex-row items-center px-5`}>
+            <View style={tw`flex-row items-center px-4`}>
                 <View style={tw`flex-1`}>
                     {!isRecording && (
                         <IconButton

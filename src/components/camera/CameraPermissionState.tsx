@@ -7,6 +7,7 @@ interface CameraPermissionStateProps {
     permission: PermissionState;
     /** Says why this screen needs the camera, and what works without it. */
     explanation: string;
+    hasIllustration?: boolean;
 }
 
 /** Stands in for a camera preview while the permission is undetermined or denied. */
@@ -20,6 +21,7 @@ export function CameraPermissionState(props: CameraPermissionStateProps): ReactE
             icon="camera-outline"
             title={isDenied ? 'Camera access is off' : 'Use your camera'}
             message={explanation}
+            hasIllustration={props.hasIllustration}
             action={
                 isDenied
                     ? { label: 'Open Settings', onPress: device.openSystemSettings }

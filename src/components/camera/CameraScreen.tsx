@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
@@ -12,12 +11,12 @@ import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { usePermission } from '@/hooks/usePermission';
 import { navigateBack } from '@/services/navigation';
 import { CameraControls } from './CameraControls';
-import { CameraPermissionState } from './CameraPermissionState';
+import { CameraFallback } from './CameraFallback';
 import { CameraTools } from './CameraTools';
 import { MicrophoneNotice } from './MicrophoneNotice';
 import { useCameraSettings } from './useCameraSettings';
 import { useCapture } from './useCapture';
-import { Viewfinder, type CameraStatus } from './Viewfinder';
+import { Viewfinder } from './Viewfinder';
 
 export function CameraScreen(): ReactElement {
     const { tw } = useTheme();
@@ -27,45 +26,26 @@ export function CameraScreen(): ReactElement {
     const settings = useCameraSettings();
     const cameraRef = useRef<CameraHandle>(null);
     const capture = useCapture(cameraRef, settings.mode);
-    const [cameraStatus, setCameraStatus] = useState<CameraStatus>('starting');
-    const [retryCount, setRetryCount] = useState(0);
+    const [isCameraReady, setIsCameraReady] = useState(false);
+    const [hasFailed, setHasFailed] = useState(false);
 
-    const isGranted = permission.status === 'granted';
-    const isCameraAvailable = isGranted && cameraStatus !== 'failed';
+    const isCameraAvailable = permission.status === 'granted' && !hasFailed;
     const isRecording = capture.status === 'recording';
 
     return (
         <Screen>
             <View style={tw`flex-1 justify-end`}>
-                {isGranted && capture.isCameraNeeded && (
+                {isCameraAvailable && capture.isCameraNeeded && (
                     <Viewfinder
-                        key={retryCount}
                         cameraRef={cameraRef}
                         settings={settings}
                         isDimmed={capture.status === 'takingPhoto'}
-                        onStatusChange={setCameraStatus}
+                        onReadyChange={setIsCameraReady}
+                        onError={() => setHasFailed(true)}
                     />
                 )}
                 {permission.status !== null && !isCameraAvailable && (
-                    <View style={[tw`flex-1`, { paddingTop: insets.top }]}>
-                        {isGranted ? (
-                            <EmptyState
-                                icon="camera-outline"
-                                title="Couldn't start the camera"
-                                message="Another app may be using it. You can still choose from your gallery."
-                                action={{
-                                    label: 'Retry',
-                                    icon: 'refresh',
-                                    onPress: () => setRetryCount(retryCount + 1),
-                                }}
-                            />
-                        ) : (
-                            <CameraPermissionState
-                                permission={permission}
-                                explanation="Pinfolk needs it to take photos and videos. Your gallery works without it."
-                            />
-                        )}
-                    </View>
+                    <CameraFallback permission={permission} onRetry={() => setHasFailed(false)} />
                 )}
                 <Overlay
                     style={[tw`inset-x-3 flex-row items-start gap-3`, { top: insets.top + 4 }]}>
@@ -92,7 +72,7 @@ export function CameraScreen(): ReactElement {
                     settings={settings}
                     capture={capture}
                     isCameraAvailable={isCameraAvailable}
-                    isCameraReady={cameraStatus === 'ready'}
+                    isCameraReady={isCameraReady}
                 />
             </View>
         </Screen>

@@ -29,7 +29,7 @@ export function CameraTray({ items, isAdding }: CameraTrayProps): ReactElement {
                 <View
                     key={slotIndex}
                     style={[
-                        tw`justify-center rounded-xl border border-dashed border-label-secondary`,
+                        tw`justify-center rounded-xl border border-dashed border-white opacity-60`,
                         TILE_SIZE,
                     ]}>
                     {isAdding && slotIndex === 0 && (

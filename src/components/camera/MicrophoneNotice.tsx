@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -14,18 +15,18 @@ export function MicrophoneNotice({ isRecording }: { isRecording: boolean }): Rea
         <Touchable
             disabled={isRecording}
             onPress={() => device.openSystemSettings()}
-            style={tw`ml-auto min-h-11 shrink flex-row items-center gap-2 rounded-3xl bg-scrim px-4 py-1.5`}>
+            style={tw`ml-auto min-h-11 shrink flex-row flex-wrap content-center items-center gap-x-2 rounded-3xl bg-scrim px-3.5 py-1.5`}>
             <Icon name="mic-off-outline" size={18} />
-            <Text variant="metadata" maxFontSizeMultiplier={1.5} style={tw`shrink`}>
-                {isRecording ? 'Recording without sound' : 'No sound: mic access is off'}
+            <Text variant="metadata" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                {isRecording ? 'Recording without sound' : 'No sound'}
             </Text>
             {!isRecording && (
                 <Text
                     variant="metadata"
                     weight="semibold"
                     color="primary-text"
-                    maxFontSizeMultiplier={1.5}>
-                    Settings
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    Allow microphone
                 </Text>
             )}
         </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { CameraMode } from '@/device/camera';
 
@@ -32,7 +33,10 @@ export function ModeSwitch({ selectedMode, isDisabled, onSelect }: ModeSwitchPro
                         tw`min-h-9 justify-center rounded-full px-4`,
                         mode === selectedMode && tw`bg-translucent-border`,
                     ]}>
-                    <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.5}>
+                    <Text
+                        variant="caption"
+                        weight="semibold"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                         {label}
                     </Text>
                 </Touchable>

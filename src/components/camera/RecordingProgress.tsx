@@ -1,4 +1,5 @@
 import { MAX_TRIM_LENGTH_MS } from '@pinfolk/contract';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -27,6 +28,9 @@ export function RecordingProgress(): ReactElement {
     const [elapsedSeconds, setElapsedSeconds] = useState(0);
     const progress = useSharedValue(0);
     const barStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
+
+    // The auto-lock can be shorter than a recording, and would end it.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     useEffect(() => {
         const startTimeMs = Date.now();

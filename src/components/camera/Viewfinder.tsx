@@ -15,27 +15,26 @@ import type { CameraSettings } from './useCameraSettings';
 /** The part of the zoom range that doubling the distance between the fingers covers. */
 const ZOOM_PER_DOUBLING = 0.2;
 
-export type CameraStatus = 'starting' | 'ready' | 'failed';
-
 interface ViewfinderProps {
     cameraRef: Ref<CameraHandle>;
     settings: CameraSettings;
     /** Dims the preview, as the feedback of a photo being taken. */
     isDimmed: boolean;
     /** Must be stable. */
-    onStatusChange(status: CameraStatus): void;
+    onReadyChange(isReady: boolean): void;
+    onError(): void;
 }
 
 /** The full-screen preview, with pinch to zoom. The camera is held while this is mounted. */
 export function Viewfinder(props: ViewfinderProps): ReactElement {
-    const { cameraRef, settings, isDimmed, onStatusChange } = props;
+    const { cameraRef, settings, isDimmed, onReadyChange } = props;
     const { mode, zoom, setZoom } = settings;
     const { tw } = useTheme();
     const { CameraView } = useServices().device.camera;
     const baseZoom = useSharedValue(0);
 
     // The camera restarts after each change of mode, and after each release.
-    useEffect(() => () => onStatusChange('starting'), [mode, onStatusChange]);
+    useEffect(() => () => onReadyChange(false), [mode, onReadyChange]);
 
     const pinch = Gesture.Pinch()
         .withTestId('zoom-pinch')
@@ -60,8 +59,8 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
                     flash={settings.flash}
                     zoom={zoom}
                     isMuted={settings.isMuted}
-                    onReady={() => onStatusChange('ready')}
-                    onError={() => onStatusChange('failed')}
+                    onReady={() => onReadyChange(true)}
+                    onError={props.onError}
                 />
                 <LinearGradient {...CAMERA_SCRIM} style={tw`absolute inset-0`} />
                 <Animated.View style={[tw`absolute inset-0 bg-scrim`, dimStyle]} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface EditorToolProps {
@@ -28,7 +29,11 @@ export function EditorTool(props: EditorToolProps): ReactElement {
             onPress={() => props.onPress()}
             style={[tw`max-w-28 flex-1 items-center gap-1 py-1`, isDisabled && tw`opacity-40`]}>
             <Icon name={icon} color={color} />
-            <Text variant="badge" color={color} isCentered maxFontSizeMultiplier={1.5}>
+            <Text
+                variant="badge"
+                color={color}
+                isCentered
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                 {label}
             </Text>
         </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { TrimEditorState } from './useTrimEditor';
 
@@ -18,7 +19,7 @@ export function TrimStepButtons({ editor }: { editor: TrimEditorState }): ReactE
     const { range, moveHandle } = editor;
 
     return (
-        <View style={tw`flex-row flex-wrap justify-center gap-3 pb-1`}>
+        <View style={tw`flex-row justify-center gap-3 pb-1`}>
             {HANDLES.map(({ handle, label }) => (
                 <View key={handle} style={tw`flex-row items-center rounded-full bg-fill px-1`}>
                     <IconButton
@@ -32,6 +33,7 @@ export function TrimStepButtons({ editor }: { editor: TrimEditorState }): ReactE
                         variant="caption"
                         weight="semibold"
                         isCentered
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                         style={tw`min-w-10`}>
                         {label}
                     </Text>

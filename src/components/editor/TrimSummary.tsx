@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatDuration } from '@/lib/format';
 import type { TrimRange } from '@/lib/mediaEdits';
@@ -17,8 +18,17 @@ export function TrimSummary({ range }: { range: TrimRange }): ReactElement {
     }, [lengthText, rangeText]);
 
     return (
-        <Text variant="caption" color="label-secondary" isCentered style={tw`px-5 tabular-nums`}>
-            <Text variant="caption" weight="bold" style={tw`tabular-nums`}>
+        <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            color="label-secondary"
+            isCentered
+            style={tw`px-5 tabular-nums`}>
+            <Text
+                variant="caption"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                weight="bold"
+                style={tw`tabular-nums`}>
                 {lengthText}
             </Text>
             {` · ${rangeText}`}

@@ -16,16 +16,19 @@ interface EmptyStateProps {
     action?: ButtonProps;
     /** For use inside a list or scroll view. By default it fills its parent and scrolls. */
     isInline?: boolean;
+    hasIllustration?: boolean;
 }
 
 export function EmptyState(props: EmptyStateProps): ReactElement {
-    const { icon, title, message, action } = props;
+    const { icon, title, message, action, hasIllustration = true } = props;
     const { tw } = useTheme();
     const { height, fontScale } = useWindowDimensions();
 
     const content = (
         <View style={tw`grow items-center justify-center gap-6 px-8 py-6`}>
-            {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration icon={icon} />}
+            {hasIllustration && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+                <Illustration icon={icon} />
+            )}
             <View style={tw`max-w-full gap-2`}>
                 <Text role="heading" variant="title" isCentered>
                     {title}
