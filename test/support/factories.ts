@@ -111,7 +111,7 @@ export function createUploadBody(content: Buffer) {
     return body;
 }
 
-function uploadMedia(member: Member, content: Buffer, query = '') {
+export function uploadMedia(member: Member, content: Buffer, query = '') {
     return member.request<MediaItem>('POST', `/media${query}`, createUploadBody(content));
 }
 

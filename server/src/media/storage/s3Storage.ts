@@ -29,6 +29,8 @@ export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey 
         // Many S3-compatible stores reject the checksum trailer that the SDK adds by default.
         requestChecksumCalculation: 'WHEN_REQUIRED',
         responseChecksumValidation: 'WHEN_REQUIRED',
+        // Failures are thrown and logged by the caller; by default the SDK also prints them.
+        logger: { debug() {}, info() {}, warn() {}, error() {} },
         requestHandler: {
             connectionTimeout: CONNECTION_TIMEOUT_MS,
             socketTimeout: INACTIVITY_TIMEOUT_MS,
