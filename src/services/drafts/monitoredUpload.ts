@@ -43,7 +43,7 @@ export async function uploadWithInactivityTimeout(
         if (isPending) onProgress(transferredBytes);
     }
 
-    // Intervals are counted, not clock time: iOS keeps uploading while it suspends the app.
+    // Intervals are counted, not clock time: a suspended app receives no progress events.
     const timer = setInterval(() => {
         idleMs += CHECK_INTERVAL_MS;
         if (idleMs >= INACTIVITY_TIMEOUT_MS) interruptUpload();
