@@ -4,13 +4,13 @@ export const FRIEND_POSTS: DemoPost[] = [
     {
         author: 'maya',
         age: { hours: 2 },
-        files: ['singapore-skyline.jpg', 'singapore-bay.jpg'],
+        files: ['colosseum-dusk.jpg', 'colosseum.jpg'],
         caption: 'Nine-hour layover. Spent all of it right here.',
-        place: 'marinaBay',
+        place: 'colosseum',
         likes: ['jonas', 'rosa', 'haruka', 'amir'],
         comments: [
             ['jonas', 'Please tell me you made the flight.'],
-            ['amir', 'Satay at Lau Pa Sat. Trust me.'],
+            ['amir', 'Cacio e pepe in Monti. Trust me.'],
             ['maya', 'Last one on board ✈️'],
         ],
     },
@@ -52,9 +52,9 @@ export const FRIEND_POSTS: DemoPost[] = [
     {
         author: 'maxi',
         age: { days: 4 },
-        files: ['colosseum.jpg'],
-        caption: 'Two thousand years old and in better shape than my hotel.',
-        place: 'colosseum',
+        files: ['singapore-skyline.jpg', 'singapore-bay.jpg'],
+        caption: 'Thirty degrees at dusk, and I packed three cardigans.',
+        place: 'marinaBay',
         likes: ['elena', 'jonas'],
     },
     {
@@ -113,7 +113,7 @@ export const FRIEND_POSTS: DemoPost[] = [
         likes: ['jonas'],
     },
     {
-        author: 'maya',
+        author: 'maxi',
         age: { days: 20 },
         files: ['colosseum.mp4'],
         caption: 'Gelato in one hand, so forgive the camera work.',

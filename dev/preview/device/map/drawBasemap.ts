@@ -7,7 +7,7 @@ import { WORLD_SIZE, worldProjection, type MapLayout } from './projection';
 
 const PALETTES = {
     light: { water: '#CFE6EF', land: '#F6F6F2', border: '#D3D6DB', grid: '#11182710' },
-    dark: { water: '#0A1820', land: '#22262B', border: '#3D434B', grid: '#FFFFFF10' },
+    dark: { water: '#11252F', land: '#30353C', border: '#4B525B', grid: '#FFFFFF10' },
 };
 
 /** The atlas has no detail past this zoom, so a grid makes panning and zooming visible. */

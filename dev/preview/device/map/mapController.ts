@@ -11,7 +11,7 @@ import {
     type Size,
 } from './projection';
 
-const MAX_ZOOM = 18;
+const MAX_ZOOM = 20;
 const CAMERA_ANIMATION_MS = 300;
 /** A press that moves less than this is a tap on a marker, not a pan. */
 const TAP_DISTANCE_PX = 4;

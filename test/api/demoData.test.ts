@@ -1,0 +1,40 @@
+import type { PostPage } from '@pinfolk/contract';
+import { differenceInDays } from 'date-fns';
+import { expect, test } from 'vitest';
+import { seedDemoData } from '../../dev/seed/seedDemoData';
+import { setUpApi } from '../support/apiHarness';
+import { createHttpClient } from '../support/factories';
+
+const SEEDED_TABLES = [
+    'users',
+    'follows',
+    'groups',
+    'posts',
+    'media',
+    'likes',
+    'comments',
+] as const;
+
+const api = await setUpApi();
+const sessions = await seedDemoData(api.dependencies);
+
+function readSeededRows() {
+    return Promise.all(SEEDED_TABLES.map((tableName) => api.readRows(tableName)));
+}
+
+test("fills the main member's feed with posts from several weeks", async () => {
+    const elena = createHttpClient(api, sessions.elena.token);
+
+    const { posts, nextCursor } = await elena.request<PostPage>('GET', '/feed');
+
+    expect(nextCursor).not.toBeNull();
+    expect(differenceInDays(posts[0].createdAt, posts.at(-1)!.createdAt)).toBeGreaterThan(14);
+});
+
+test('changes nothing when it runs again', async () => {
+    const expectedRows = await readSeededRows();
+
+    await seedDemoData(api.dependencies);
+
+    expect(await readSeededRows()).toEqual(expectedRows);
+});
