@@ -1,4 +1,4 @@
-import type { Group, Place, Post } from '@pinfolk/contract';
+import type { Place, Post } from '@pinfolk/contract';
 import { getFirstName } from './names';
 
 /** `Antelope Canyon, Page`, or `Zermatt` for a place that is the city itself. */
@@ -12,14 +12,4 @@ export function describeCommentAudience(post: Post, writerId: string | undefined
     if (post.authorId === writerId) return 'Visible to everyone who can see this post';
     const authorName = getFirstName(post.author.displayName);
     return `Visible to ${authorName} and your friends who can see this post`;
-}
-
-/** `groups` are the author's; undefined until they are loaded. */
-export function describePostAudience(post: Post, groups: Group[] | undefined): string {
-    if (post.audience === 'all') return 'Shared with all mutual friends';
-    if (!groups) return 'Shared with chosen groups';
-    const chosenGroups = groups.filter(({ id }) => post.groupIds?.includes(id));
-    if (chosenGroups.every(({ memberIds }) => memberIds.length === 0))
-        return 'Only you can see this';
-    return `Shared with ${chosenGroups.map(({ name }) => name).join(', ')}`;
 }

@@ -8,6 +8,11 @@ textarea {
     outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+    field-sizing: content;
+}
+
 body {
     -webkit-font-smoothing: antialiased;
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFriendsQuery } from '@/api/friends';
 import { PendingInvite } from '@/components/invite/PendingInvite';
+import { PostSheetProvider } from '@/components/post/PostSheetProvider';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -11,7 +12,7 @@ export default function ProtectedLayout(): ReactElement {
     useFriendsQuery();
 
     return (
-        <>
+        <PostSheetProvider>
             <Stack screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="(tabs)" />
                 {/* On iOS the back swipe would take a pinch, or the drag of a left handle. */}
@@ -27,6 +28,6 @@ export default function ProtectedLayout(): ReactElement {
                 />
             </Stack>
             <PendingInvite />
-        </>
+        </PostSheetProvider>
     );
 }

@@ -11,12 +11,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { formatRelativeTime } from '@/lib/format';
 import { buildFriendHref, buildPostHref } from '@/lib/routes';
 
-const ICONS_BY_TYPE = { like: 'heart', comment: 'chatbubble', friend: 'people' } as const;
-
-function describeAction({ type, text }: ActivityItem): string {
-    if (type === 'comment') return `commented: ${text}`;
-    return type === 'like' ? 'liked your post' : 'is now your friend';
-}
+const PRESENTATIONS = {
+    like: { icon: 'heart', action: 'liked your post' },
+    comment: { icon: 'chatbubble', action: 'commented' },
+    friend: { icon: 'people', action: 'is now your friend' },
+} as const;
 
 function buildItemHref({ type, postId, user }: ActivityItem): Href {
     if (postId === null) return buildFriendHref(user.id);
@@ -24,34 +23,37 @@ function buildItemHref({ type, postId, user }: ActivityItem): Href {
 }
 
 export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
-    const { user, thumbnailKey, isUnread } = item;
+    const { user, text, thumbnailKey, isUnread } = item;
     const { tw } = useTheme();
     const background = isUnread ? 'primary-fill' : 'canvas';
-    const action = describeAction(item);
+    const { icon, action } = PRESENTATIONS[item.type];
     const time = formatRelativeTime(item.createdAt);
 
     return (
         <Touchable
-            aria-label={`${user.displayName} ${action}, ${time}`}
+            aria-label={`${user.displayName} ${action}${text === null ? '' : `: ${text}`}, ${time}`}
             onPress={() => router.push(buildItemHref(item))}
             style={tw`flex-row items-center gap-3.5 px-5 py-3 bg-${background}`}>
             <View>
                 <Avatar user={user} size={46} />
                 <View
                     style={tw`absolute -right-1.5 -bottom-1.5 size-6 items-center justify-center rounded-full border-2 bg-primary border-${background}`}>
-                    <Icon name={ICONS_BY_TYPE[item.type]} size={12} color="on-primary" />
+                    <Icon name={icon} size={12} color="on-primary" />
                 </View>
             </View>
             <View style={tw`flex-1`}>
-                <Text variant="caption" numberOfLines={3}>
+                <Text variant="caption">
                     <Text variant="caption" weight="semibold">
                         {user.displayName}
                     </Text>{' '}
                     {action}
+                    <Text variant="caption" color="label-secondary">{` ·\u00a0${time}`}</Text>
                 </Text>
-                <Text variant="metadata" color="label-secondary">
-                    {time}
-                </Text>
+                {text !== null && (
+                    <Text variant="caption" color="label-secondary" numberOfLines={2}>
+                        {text}
+                    </Text>
+                )}
             </View>
             {thumbnailKey === null ? (
                 <Icon name="chevron-forward" size={18} color="label-tertiary" />

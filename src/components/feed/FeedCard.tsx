@@ -88,10 +88,16 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
                 </View>
                 <PlaceChip post={post} />
                 <View accessible style={tw`mt-0.5 mb-1 flex-row items-baseline gap-1.5`}>
-                    <Text variant="header" numberOfLines={1} style={tw`shrink`}>
+                    <Text
+                        variant="header"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.5}
+                        style={tw`shrink`}>
                         {post.author.displayName}
                     </Text>
-                    <Text variant="caption">· {formatRelativeTime(post.createdAt)}</Text>
+                    <Text variant="caption" maxFontSizeMultiplier={1.3} style={tw`shrink-0`}>
+                        · {formatRelativeTime(post.createdAt)}
+                    </Text>
                 </View>
                 {post.caption !== '' && (
                     <FeedCaption

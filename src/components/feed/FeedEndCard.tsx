@@ -40,7 +40,7 @@ export function FeedEndCard({ query, onScrollToTop }: FeedEndCardProps): ReactEl
                         variant="plain"
                         size="medium"
                         onPress={onScrollToTop}
-                        style={tw`-mt-4`}
+                        style={tw`mb-4`}
                     />
                 </>
             )}

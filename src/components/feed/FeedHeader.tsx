@@ -15,14 +15,25 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 export const FEED_HEADER_HEIGHT = 52;
 
-/** Lies over the cards. `children` follow the banners. */
-export function FeedHeader({ children }: { children?: ReactNode }): ReactElement {
+interface FeedHeaderProps {
+    /** Lies over the cards; other content starts below it. */
+    isOverlaid: boolean;
+    /** Follows the banners. */
+    children: ReactNode;
+}
+
+export function FeedHeader({ isOverlaid, children }: FeedHeaderProps): ReactElement {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const hasUnreadActivity = useHasUnreadActivityQuery().data;
 
     return (
-        <Overlay style={[tw`inset-x-0 top-0`, { paddingTop: insets.top }]}>
+        <Overlay
+            style={[
+                tw`inset-x-0 top-0 z-10`,
+                !isOverlaid && tw`relative`,
+                { paddingTop: insets.top },
+            ]}>
             <LinearGradient
                 {...FEED_SCRIMS.top}
                 style={[

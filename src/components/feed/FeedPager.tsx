@@ -1,8 +1,9 @@
 import type { Post } from '@pinfolk/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedCallback } from 'use-debounce';
 import type { PostListQuery } from '@/api/postLists';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -11,25 +12,41 @@ import type { Size } from '@/lib/mediaEdits';
 import { FeedCard } from './FeedCard';
 import { FeedEndCard } from './FeedEndCard';
 import { FEED_HEADER_HEIGHT } from './FeedHeader';
-import type { FeedScroll } from './useFeedScroll';
+import { OFFSET_CORRECTION_DELAY_MS, type FeedScroll } from './useFeedScroll';
 
 interface FeedPagerProps {
-    ref: Ref<FlashListRef<Post>>;
+    listRef: RefObject<FlashListRef<Post> | null>;
     query: PostListQuery;
     scroll: FeedScroll;
     size: Size;
 }
 
-export function FeedPager({ ref, query, scroll, size }: FeedPagerProps): ReactElement {
+/** Every offset depends on the height, so give it `key={size.height}`. */
+export function FeedPager({ listRef, query, scroll, size }: FeedPagerProps): ReactElement {
     const { posts = [] } = query;
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const pullToRefreshProps = usePullToRefresh(scroll.refreshFeed);
+    const [initialIndex] = useState(Math.min(scroll.activeIndex, posts.length - 1));
+
+    function activatePageAt(offset: number): void {
+        scroll.setActiveIndex(clamp(Math.round(offset / size.height), 0, posts.length));
+    }
+
+    const activateVisiblePage = useDebouncedCallback(() => {
+        if (listRef.current) activatePageAt(listRef.current.getAbsoluteLastScrollOffset());
+    }, OFFSET_CORRECTION_DELAY_MS);
+    // FlashList does not report where it leaves the offset after the posts change.
+    useEffect(() => {
+        activateVisiblePage();
+        return activateVisiblePage.cancel;
+    }, [activateVisiblePage, query.posts]);
 
     return (
         <View style={size}>
             <FlashList
-                ref={ref}
+                ref={listRef}
+                initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
                 testID="feed-pager"
                 data={posts}
                 keyExtractor={(post) => post.id}
@@ -46,10 +63,7 @@ export function FeedPager({ ref, query, scroll, size }: FeedPagerProps): ReactEl
                 pagingEnabled
                 decelerationRate="fast"
                 showsVerticalScrollIndicator={false}
-                onScroll={({ nativeEvent }) => {
-                    const pageIndex = Math.round(nativeEvent.contentOffset.y / size.height);
-                    scroll.setActiveIndex(clamp(pageIndex, 0, posts.length));
-                }}
+                onScroll={({ nativeEvent }) => activatePageAt(nativeEvent.contentOffset.y)}
                 refreshControl={
                     <RefreshControl
                         {...pullToRefreshProps}

@@ -20,11 +20,12 @@ export function FeedScreen(): ReactElement {
     const listRef = useRef<FlashListRef<Post>>(null);
     const query = usePostListQuery({ type: 'feed' });
     const scroll = useFeedScroll(query, listRef);
+    const hasCards = Boolean(query.posts?.length) || query.hasNextPage;
     useFeedPolling();
 
     function renderContent(): ReactElement {
         if (!query.posts) return <QueryFallback query={query} skeleton={<FeedSkeleton />} />;
-        if (query.posts.length === 0 && !query.hasNextPage) {
+        if (!hasCards) {
             return (
                 <EmptyState
                     title="No posts yet."
@@ -35,15 +36,22 @@ export function FeedScreen(): ReactElement {
         }
         return (
             <MeasuredView style={tw`flex-1`}>
-                {(size) => <FeedPager ref={listRef} query={query} scroll={scroll} size={size} />}
+                {(size) => (
+                    <FeedPager
+                        key={size.height}
+                        listRef={listRef}
+                        query={query}
+                        scroll={scroll}
+                        size={size}
+                    />
+                )}
             </MeasuredView>
         );
     }
 
     return (
         <Screen>
-            {renderContent()}
-            <FeedHeader>
+            <FeedHeader isOverlaid={hasCards || (!query.posts && !query.error)}>
                 {scroll.newPostCount > 0 && (
                     <Button
                         label={scroll.newPostCount === 1 ? 'New post' : 'New posts'}
@@ -54,6 +62,7 @@ export function FeedScreen(): ReactElement {
                     />
                 )}
             </FeedHeader>
+            {renderContent()}
         </Screen>
     );
 }

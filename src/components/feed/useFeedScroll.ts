@@ -8,7 +8,7 @@ import { useUserId } from '@/hooks/useUserId';
 import { useFeedPosition, type FeedPosition } from './useFeedPosition';
 
 /** After posts are inserted above the viewport, FlashList ignores scroll events for 100 ms. */
-const OFFSET_CORRECTION_DELAY_MS = 250;
+export const OFFSET_CORRECTION_DELAY_MS = 250;
 /** An animated scroll loads every card that it passes. */
 const MAX_ANIMATED_PAGE_COUNT = 3;
 

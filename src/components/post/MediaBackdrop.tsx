@@ -12,7 +12,7 @@ export function MediaBackdrop({ thumbhash }: { thumbhash: string | null }): Reac
                 <Image
                     placeholder={{ thumbhash }}
                     placeholderContentFit="cover"
-                    style={tw`flex-1 opacity-50`}
+                    style={tw`flex-1 opacity-60`}
                 />
             )}
         </View>

@@ -1,23 +1,21 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { Post } from '@pinfolk/contract';
+import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { PostMenuSheet } from './PostMenuSheet';
+import { useOpenPostSheet } from './PostSheetProvider';
 
-export function MoreButton(
-    props: Omit<ComponentProps<typeof PostMenuSheet>, 'onClose'>,
-): ReactElement {
-    // An id instead of a flag, because a list can recycle the button for another post.
-    const [openPostId, setOpenPostId] = useState<string | null>(null);
+interface MoreButtonProps {
+    post: Post;
+    isInPostDetail?: boolean;
+}
+
+export function MoreButton({ post, isInPostDetail }: MoreButtonProps): ReactElement {
+    const openSheet = useOpenPostSheet(post.id);
     return (
-        <>
-            <IconButton
-                icon="ellipsis-horizontal"
-                iconSize={26}
-                accessibilityLabel="More"
-                onPress={() => setOpenPostId(props.post.id)}
-            />
-            {openPostId === props.post.id && (
-                <PostMenuSheet {...props} onClose={() => setOpenPostId(null)} />
-            )}
-        </>
+        <IconButton
+            icon="ellipsis-horizontal"
+            iconSize={26}
+            accessibilityLabel="More"
+            onPress={() => openSheet(isInPostDetail ? 'detailMenu' : 'menu')}
+        />
     );
 }

@@ -10,20 +10,19 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useUserId } from '@/hooks/useUserId';
 import { buildEditPostHref, buildPostHref } from '@/lib/routes';
+import { navigateBack } from '@/services/navigation';
 import { LikesSheet } from './LikesSheet';
 import { ReportSheet } from './ReportSheet';
 
 interface PostMenuSheetProps {
     post: Post;
     onClose(): void;
-    /** False in Post Detail, where the post is already open. */
-    canOpenPost?: boolean;
-    onDeleted?(): void;
+    isInPostDetail: boolean;
 }
 
 /** The post's "more" sheet, and the sheets that its rows lead to. */
 export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
-    const { post, onClose, canOpenPost = true } = props;
+    const { post, onClose, isInPostDetail } = props;
     const { colors } = useTheme();
     const { dialogs } = useServices().device;
     const [step, setStep] = useState<'menu' | 'likes' | 'report'>('menu');
@@ -45,7 +44,7 @@ export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
         });
         if (!isConfirmed) return;
         // The sheet unmounts with the post, before the callbacks of `mutate` would run.
-        await deletion.mutateAsync(post.id).then(props.onDeleted, noop);
+        await deletion.mutateAsync(post.id).then(() => isInPostDetail && navigateBack(), noop);
         onClose();
     }
 
@@ -53,7 +52,7 @@ export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
     if (step === 'report') return <ReportSheet post={post} onClose={onClose} />;
     return (
         <Sheet onClose={onClose}>
-            {canOpenPost && (
+            {!isInPostDetail && (
                 <ListRow
                     icon="expand-outline"
                     title="Open post"

@@ -6,21 +6,25 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
-import { describePostAudience } from '@/lib/postText';
+import { describeAudience } from '@/lib/audience';
 import { buildEditPostHref } from '@/lib/routes';
 
-/** Tells the author who can see the post, and opens Edit post. */
-export function AudienceRow({ post }: { post: Post }): ReactElement {
+/** Tells the author who can see the post, and opens Edit post. Others see nothing. */
+export function AudienceRow({ post }: { post: Post }): ReactElement | null {
     const { tw } = useTheme();
     const groups = useGroupsQuery().data;
+    const { audience, groupIds = [] } = post;
+    if (!audience) return null;
+    const audienceText = describeAudience({ audience, groupIds }, groups);
 
     return (
         <Touchable
+            aria-label={`Edit post, audience: ${audienceText}`}
             onPress={() => router.push(buildEditPostHref(post.id))}
             style={tw`min-h-11 flex-row items-center gap-2 px-5`}>
             <Icon name="lock-closed" size={14} color="label-secondary" />
-            <Text variant="metadata" color="label-secondary" numberOfLines={2} style={tw`flex-1`}>
-                {describePostAudience(post, groups)}
+            <Text variant="caption" color="label-secondary" numberOfLines={2} style={tw`flex-1`}>
+                {audienceText}
             </Text>
             <Text variant="caption" weight="semibold" color="primary-text">
                 Edit

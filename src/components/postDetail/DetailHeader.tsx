@@ -40,7 +40,7 @@ export function DetailHeader({ post }: { post: Post }): ReactElement {
                     </Text>
                 </View>
             </Touchable>
-            <MoreButton post={post} canOpenPost={false} onDeleted={navigateBack} />
+            <MoreButton post={post} isInPostDetail />
         </View>
     );
 }

@@ -1,11 +1,11 @@
 import type { Post } from '@pinfolk/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CommentsButton } from '@/components/post/CommentsButton';
 import { LikeButton } from '@/components/post/LikeButton';
-import { LikesSheet } from '@/components/post/LikesSheet';
 import { PlaceChip } from '@/components/post/PlaceChip';
+import { useOpenPostSheet } from '@/components/post/PostSheetProvider';
 import { ShowOnMapButton } from '@/components/post/ShowOnMapButton';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +23,11 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
-    const [areLikesOpen, setAreLikesOpen] = useState(false);
+    const openSheet = useOpenPostSheet(post.id);
+
+    useEffect(() => {
+        if (areCommentsInitiallyOpen) openSheet('comments');
+    }, [areCommentsInitiallyOpen, openSheet]);
 
     return (
         <View style={{ paddingBottom: insets.bottom }}>
@@ -39,26 +43,21 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
                     </Text>
                 )}
             </ScrollView>
-            {post.audience && <AudienceRow post={post} />}
+            <AudienceRow post={post} />
             <View style={tw`hairline-t mt-1 flex-row items-center border-separator px-3 py-1`}>
                 <LikeButton post={post} layout="row" />
-                <CommentsButton
-                    post={post}
-                    layout="row"
-                    isInitiallyOpen={areCommentsInitiallyOpen}
-                />
+                <CommentsButton post={post} layout="row" />
                 <ShowOnMapButton post={post} />
                 {post.likeCount > 0 && (
                     <Button
                         label="Who liked"
                         variant="plain"
                         size="medium"
-                        onPress={() => setAreLikesOpen(true)}
+                        onPress={() => openSheet('likes')}
                         style={tw`ml-auto shrink px-2`}
                     />
                 )}
             </View>
-            {areLikesOpen && <LikesSheet post={post} onClose={() => setAreLikesOpen(false)} />}
         </View>
     );
 }

@@ -20,8 +20,8 @@ export function MediaError({ message, onRetry }: MediaErrorProps): ReactElement 
     useEffect(() => subscribeToReconnect(connectivityStore, onRetry), [connectivityStore, onRetry]);
 
     return (
-        <Overlay style={tw`inset-0 items-center justify-center px-16`}>
-            <View style={tw`items-center gap-2.5 rounded-2xl bg-scrim px-5 py-4`}>
+        <Overlay style={tw`inset-0 items-center justify-center px-18 pb-16`}>
+            <View style={tw`items-center gap-2.5 rounded-2xl bg-fill px-5 py-4`}>
                 <Text variant="caption" weight="semibold" color="white" isCentered>
                     {message}
                 </Text>
