@@ -34,7 +34,7 @@ function toVisiblePost(store: MemoryStore, viewerId: string, post: PostRow): Vis
     return {
         ...post,
         author: getUserSummary(store, viewerId, post.authorId),
-        groupIds: postGroups.map((row) => row.groupId).sort(),
+        groupIds: postGroups.map((row) => row.groupId),
         isLikedByViewer: likes.some((like) => like.userId === viewerId),
         likeCount: likes.length,
         commentCount: comments.length,

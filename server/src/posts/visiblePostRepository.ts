@@ -46,11 +46,7 @@ const postQuery = viewerPostQuery.select([
     sql<Post['author']>`(select ${userSummaryJson} from users where id = posts.author_id)`.as(
         'author',
     ),
-    sql<
-        string[]
-    >`array(select group_id from post_groups where post_id = posts.id order by group_id)`.as(
-        'groupIds',
-    ),
+    sql<string[]>`array(select group_id from post_groups where post_id = posts.id)`.as('groupIds'),
     sql<number>`(select count(*) from likes where post_id = posts.id)`.as('likeCount'),
     sql<number>`(select count(*) from comments where post_id = posts.id)`.as('commentCount'),
     sql<boolean>`(select count(*) > 0 from likes

@@ -59,6 +59,7 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
             foreign key (user_id, friend_id) references follows on delete cascade,
             foreign key (friend_id, user_id) references follows on delete cascade
         );
+        create index on friendships (user_id, since, id);
 
         create table blocks (
             blocker_id uuid not null references users,

@@ -1,6 +1,7 @@
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 
 // Policies wrap current_viewer_id() in a subquery, so that it is evaluated once per statement.
+// They probe post_viewers with `select true`, since EXISTS may hash all of a viewer's rows.
 export async function enableRowLevelSecurity(db: Kysely<unknown>): Promise<void> {
     await sql`
         -- Roles belong to the cluster, where another database may have run these statements.
@@ -18,8 +19,9 @@ export async function enableRowLevelSecurity(db: Kysely<unknown>): Promise<void>
 
         -- The viewer role cannot read the post_viewers row of a like's or comment's writer.
         -- PL/pgSQL caches the plan per connection; an SQL function would plan per statement.
+        -- The high cost makes a policy test its other conditions first.
         create function can_view_post(member_id uuid, target_post_id uuid) returns boolean
-        language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
+        language plpgsql stable security definer set search_path = pg_catalog, pg_temp cost 10000 as $$
         begin
             return exists (
                 select from public.post_viewers
@@ -45,20 +47,24 @@ export async function enableRowLevelSecurity(db: Kysely<unknown>): Promise<void>
             or exists (select from follows where follower_id = users.id)
         );
 
+        -- Written as CASE because the planner would multiply the selectivity of an OR by that of
+        -- the query's own viewer filter, expect one row, and sort instead of using an index.
         alter table post_viewers enable row level security;
         create policy viewer_select on post_viewers for select to pinfolk_viewer using (
-            viewer_id = (select current_viewer_id()) or author_id = (select current_viewer_id())
+            case (select current_viewer_id())
+                when viewer_id then true
+                when author_id then true
+                else false
+            end
         );
 
         alter table posts enable row level security;
-        create policy viewer_select on posts for select to pinfolk_viewer using (
-            exists (
-                select from post_viewers
-                where viewer_id = (select current_viewer_id())
-                    and post_created_at = posts.created_at
-                    and post_id = posts.id
-            )
-        );
+        create policy viewer_select on posts for select to pinfolk_viewer using ((
+            select true from post_viewers
+            where viewer_id = (select current_viewer_id())
+                and post_created_at = posts.created_at
+                and post_id = posts.id
+        ));
 
         alter table post_groups enable row level security;
         create policy viewer_select on post_groups for select to pinfolk_viewer
@@ -106,7 +112,10 @@ function buildReactionPolicy(tableName: 'likes' | 'comments'): RawBuilder<boolea
             user_id = (select current_viewer_id())
             or exists (select from friendships where friend_id = ${table}.user_id)
         )
-        and can_view_post((select current_viewer_id()), post_id)
+        and (
+            select true from post_viewers
+            where viewer_id = (select current_viewer_id()) and post_id = ${table}.post_id
+        )
         and can_view_post(user_id, post_id)
     `;
 }
