@@ -4,3 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 export async function pressButton(name: string | RegExp) {
     fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
+
+export async function pressTab(name: string | RegExp) {
+    fireEvent.press(await screen.findByRole('tab', { name }));
+}

@@ -43,7 +43,7 @@ export default function RequestsScreen(): ReactElement {
                 <EmptyState
                     icon="person-add-outline"
                     title="No requests"
-                    message="When someone scans your code, they show up here."
+                    message="People who scan your code show up here."
                     action={ADD_FRIEND_ACTION}
                     isInline
                 />

@@ -2,7 +2,7 @@ import type { Friend } from '@pinfolk/contract';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -35,8 +35,7 @@ export function FriendList(props: FriendListProps): ReactElement {
             data={friends.filter(({ displayName }) => matchesNameQuery(displayName, query))}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => renderFriend(item)}
-            renderScrollComponent={KeyboardAwareScrollView}
-            keyboardShouldPersistTaps="handled"
+            renderScrollComponent={FormScrollView}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={tw`pb-4`}
             ListHeaderComponent={

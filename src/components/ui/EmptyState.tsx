@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
@@ -23,12 +24,13 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
     const { icon, title, message, action, hasIllustration = true } = props;
     const { tw } = useTheme();
     const { height, fontScale } = useWindowDimensions();
+    const isCompact = useIsCompactHeight();
+    // An inline state shares the screen with the list's header.
+    const hasRoom = props.isInline ? !isCompact : height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
 
     const content = (
         <View style={tw`grow items-center justify-center gap-6 px-8 py-6`}>
-            {hasIllustration && height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
-                <Illustration icon={icon} />
-            )}
+            {hasIllustration && hasRoom && <Illustration icon={icon} />}
             <View style={tw`max-w-full gap-2`}>
                 <Text role="heading" variant="title" isCentered>
                     {title}
