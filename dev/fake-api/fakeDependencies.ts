@@ -11,7 +11,6 @@ const DEVELOPMENT_SETTINGS: AppSettings = {
     authSecret: 'development-secret-of-the-fake-api',
     publicUrl: 'http://localhost:3000',
     trustedProxies: [],
-    corsOrigins: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/],
     // Seeding and tests act as many members from one address.
     rateLimitPerMinute: 1_000_000,
     authRateLimitPerMinute: 1_000_000,

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import manifest from '../../server/package.json' with { type: 'json' };
 import { registerApi } from '../../server/src/buildApp';
 import { createFakeDependencies } from '../fake-api/fakeDependencies';
+import { createMemoryMailer } from '../memoryMailer';
 
 export const OPENAPI_DOCUMENT_URL = new URL('../../docs/openapi.json', import.meta.url);
 
@@ -33,7 +34,7 @@ const transformRoute = createJsonSchemaTransform({ schemaRegistry });
 /** Describes the routes of an app that serves no request, from their contract schemas. */
 export async function buildOpenApiDocument(): Promise<object> {
     const dependencies = await createFakeDependencies({
-        mailer: { sendSignInCode: () => Promise.resolve() },
+        mailer: createMemoryMailer(),
         geocoder: { searchCities: () => [], findCity: () => null },
     });
     const app = Fastify()

@@ -75,7 +75,7 @@ export function buildApp(dependencies: AppDependencies): App {
         throw new NotFoundError('route');
     });
     app.addHook('onResponse', logResponse);
-    registerResponseHeaders(app, settings);
+    registerResponseHeaders(app);
 
     app.register(registerApi, dependencies);
     return app;

@@ -22,14 +22,13 @@ function parseWith(variables: Record<string, string>) {
     return parseConfig({ ...REQUIRED_VARIABLES, ...variables });
 }
 
-test('defaults to loopback, no trusted proxy and no browser origin', () => {
+test('defaults to loopback and no trusted proxy', () => {
     expect(parseWith({})).toMatchObject({
         host: '127.0.0.1',
         port: 3000,
         storage: { directory: 'media' },
         settings: {
             trustedProxies: [],
-            corsOrigins: [],
             rateLimitPerMinute: 3000,
             authRateLimitPerMinute: 30,
         },
@@ -48,7 +47,6 @@ test.each([
     ['PUBLIC_URL', 'pinfolk.example'],
     ['PORT', '70000'],
     ['TRUST_PROXY', 'nginx'],
-    ['CORS_ORIGINS', '*'],
     ['RATE_LIMIT_PER_MINUTE', '-5'],
     ['AUTH_RATE_LIMIT_PER_MINUTE', 'many'],
 ])('names a malformed %s without quoting it', (name, value) => {

@@ -26,9 +26,6 @@ const commonSchema = z.object({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUST_PROXY: trustedProxiesSchema.default([]),
-    CORS_ORIGINS: listSchema
-        .pipe(z.array(httpUrlSchema.transform((url) => new URL(url).origin)))
-        .default([]),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(3000),
     AUTH_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(30),
 });
@@ -110,7 +107,6 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
             authSecret: variables.AUTH_SECRET,
             publicUrl: variables.PUBLIC_URL,
             trustedProxies: variables.TRUST_PROXY,
-            corsOrigins: variables.CORS_ORIGINS,
             rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
             authRateLimitPerMinute: variables.AUTH_RATE_LIMIT_PER_MINUTE,
         },

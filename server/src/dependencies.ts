@@ -12,8 +12,6 @@ export interface AppSettings {
     publicUrl: string;
     /** Addresses and CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
     trustedProxies: string[];
-    /** Browser origins that may call the API. The phone app needs none. */
-    corsOrigins: (string | RegExp)[];
     rateLimitPerMinute: number;
     authRateLimitPerMinute: number;
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { setUpApi, startApiForTest } from '../support/apiHarness';
+import { setUpApi } from '../support/apiHarness';
 import { expectError } from '../support/assertions';
 import { createHttpClient, createMember } from '../support/factories';
 
@@ -50,8 +50,9 @@ describe('the error format covers', () => {
     });
 });
 
-describe('response headers', () => {
-    test.each(['/feed', '/unknown'])('forbid caching, sniffing and framing of %s', async (path) => {
+test.each(['/feed', '/unknown'])(
+    'headers forbid caching, sniffing and framing of %s',
+    async (path) => {
         const member = await createMember(api);
 
         const { headers } = await member.send('GET', path);
@@ -64,18 +65,5 @@ describe('response headers', () => {
             'x-content-type-options': 'nosniff',
             'x-frame-options': 'DENY',
         });
-    });
-
-    test.each([
-        { origin: 'https://allowed.example', expectedHeader: 'https://allowed.example' },
-        { origin: 'https://other.example', expectedHeader: undefined },
-    ])('answer the origin $origin with $expectedHeader', async ({ origin, expectedHeader }) => {
-        const { app } = await startApiForTest({
-            settings: { corsOrigins: ['https://allowed.example'] },
-        });
-
-        const { headers } = await app.inject({ url: '/feed', headers: { origin } });
-
-        expect(headers['access-control-allow-origin']).toBe(expectedHeader);
-    });
-});
+    },
+);

@@ -6,6 +6,7 @@ import {
 } from '../../dev/fake-api/fakeDependencies';
 import { createMemoryRepositories } from '../../dev/fake-api/memoryRepositories';
 import { MemoryStore } from '../../dev/fake-api/memoryStore';
+import { createMemoryMailer } from '../../dev/memoryMailer';
 import { buildApp } from '../../server/src/buildApp';
 import { connectDatabase } from '../../server/src/db/database';
 import { createPostgresRepositories } from '../../server/src/repositories';
@@ -18,24 +19,19 @@ type TableName = keyof MemoryStore;
 
 async function startApi(options: ApiOptions) {
     const clock = createFakeClock();
-    const codeByEmail = new Map<string, string>();
-    const mailer = {
-        async sendSignInCode(email: string, code: string) {
-            codeByEmail.set(email, code);
-        },
-    };
+    const mailer = createMemoryMailer();
     const geocoder = createFakeGeocoder();
     const dependencies = await createFakeDependencies({ mailer, geocoder, clock, ...options });
 
     const app = buildApp(dependencies);
     const routes: RouteOptions[] = [];
     app.addHook('onRoute', (route) => {
-        if (route.method !== 'OPTIONS') routes.push(route);
+        routes.push(route);
     });
 
     return {
         url: await app.listen({ host: '127.0.0.1', port: 0 }),
-        readSignInCode: (email: string) => codeByEmail.get(email)!,
+        readSignInCode: mailer.readSignInCode,
         app,
         routes,
         clock,

@@ -1,5 +1,5 @@
 import type { ActivityPage } from '@pinfolk/contract';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import type { AppDependencies } from '../dependencies';
 import { buildPage, MIN_TIMESTAMP, type Cursor } from '../http/pagination';
 import { lockUsers } from '../users/userLocks';

@@ -1,4 +1,5 @@
-import { addMinutes, differenceInSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { AppDependencies } from '../dependencies';
 import { RateLimitError } from '../errors';
 import { hashWithSecret } from './hashing';

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { getTimestampAfterDays } from '../clock';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../errors';

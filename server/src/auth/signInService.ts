@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, type VerifyCodeResponse } from '@pinfolk/contract';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { hashWithSecret } from './hashing';
