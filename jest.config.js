@@ -6,6 +6,8 @@ const UNCOMPILED_PACKAGES = [
     '@shopify/flash-list',
     'supercluster',
     'kdbush',
+    'geokdbush',
+    'tinyqueue',
 ];
 
 const sharedConfig = {

@@ -10,26 +10,21 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { selectCoverItem } from '@/lib/cityThread';
 import { getImageKey } from '@/lib/postMedia';
 
-/** Without the status bar. */
-export const COVER_HEIGHT = 200;
-
 interface CityCoverProps {
     cityName: string;
     posts: Post[];
+    /** Includes the status bar. */
+    minHeight: number;
 }
 
-export function CityCover({ cityName, posts }: CityCoverProps): ReactElement {
+export function CityCover({ cityName, posts, minHeight }: CityCoverProps): ReactElement {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const coverItem = selectCoverItem(posts);
     const countryName = posts[0]?.place?.countryName;
 
     return (
-        <View
-            style={[
-                tw`justify-end px-5 pb-4`,
-                { minHeight: insets.top + COVER_HEIGHT, paddingTop: insets.top + 56 },
-            ]}>
+        <View style={[tw`justify-end px-5 pb-4`, { minHeight, paddingTop: insets.top + 56 }]}>
             <LinearGradient colors={BRAND_GRADIENT} style={tw`absolute inset-0`} />
             {coverItem && (
                 <>

@@ -1,9 +1,10 @@
 import type { Post } from '@pinfolk/contract';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePostListQuery } from '@/api/postLists';
+import { NEW_POST_ACTION } from '@/components/post/newPostAction';
 import { PostListFooter } from '@/components/post/PostListFooter';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -11,13 +12,14 @@ import { Screen } from '@/components/ui/Screen';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { parseCityName } from '@/lib/places';
-import { CityCover, COVER_HEIGHT } from './CityCover';
+import { CityCover } from './CityCover';
 import { CityPostCard } from './CityPostCard';
 import { CityThreadHeader } from './CityThreadHeader';
 import { CityThreadSkeleton } from './CityThreadSkeleton';
 
-/** The scroll offset at which the cover's title reaches the back button. */
-const COLLAPSE_OFFSET = COVER_HEIGHT - 110;
+const COVER_HEIGHT_FRACTION = 0.29;
+/** The room that the back button and the title need on the cover, below the status bar. */
+const COVER_CONTENT_HEIGHT = 120;
 
 function renderPost({ item }: { item: Post }): ReactElement {
     return <CityPostCard post={item} />;
@@ -25,12 +27,15 @@ function renderPost({ item }: { item: Post }): ReactElement {
 
 export function CityThreadScreen({ cityKey }: { cityKey: string }): ReactElement {
     const insets = useSafeAreaInsets();
+    const { height: windowHeight } = useWindowDimensions();
     const paddingBottom = useBottomPadding();
     const query = usePostListQuery({ type: 'city', cityKey });
     const refreshProps = usePullToRefresh(query.refetch);
     const [isCoverVisible, setIsCoverVisible] = useState(true);
     const cityName = parseCityName(cityKey);
     const posts = query.posts ?? [];
+    const coverHeight = Math.round(windowHeight * COVER_HEIGHT_FRACTION);
+    const collapseOffset = Math.max(coverHeight - insets.top - COVER_CONTENT_HEIGHT, 0);
 
     return (
         <Screen statusBarStyle={isCoverVisible ? 'light' : undefined}>
@@ -44,26 +49,30 @@ export function CityThreadScreen({ cityKey }: { cityKey: string }): ReactElement
                 progressViewOffset={insets.top}
                 contentContainerStyle={{ paddingBottom }}
                 onScroll={({ nativeEvent }) =>
-                    setIsCoverVisible(nativeEvent.contentOffset.y < COLLAPSE_OFFSET)
+                    setIsCoverVisible(nativeEvent.contentOffset.y <= collapseOffset)
                 }
                 onViewableItemsChanged={query.onViewableItemsChanged}
-                ListHeaderComponent={<CityCover cityName={cityName} posts={posts} />}
+                ListHeaderComponent={
+                    <CityCover cityName={cityName} posts={posts} minHeight={coverHeight} />
+                }
                 ListFooterComponent={<PostListFooter query={query} />}
                 ListEmptyComponent={
-                    query.posts ? (
-                        <EmptyState
-                            isInline
-                            title="No posts from friends here yet."
-                            message={`Been to ${cityName}? Be the first to share it.`}
-                            action={{
-                                label: 'New post',
-                                icon: 'camera-outline',
-                                onPress: () => router.navigate('/camera'),
-                            }}
-                        />
-                    ) : (
-                        <QueryFallback query={query} skeleton={<CityThreadSkeleton />} isInline />
-                    )
+                    <View style={{ minHeight: windowHeight - coverHeight - paddingBottom }}>
+                        {query.posts ? (
+                            <EmptyState
+                                isInline
+                                title="No posts from friends here yet."
+                                message={`Been to ${cityName}? Be the first to share it.`}
+                                action={NEW_POST_ACTION}
+                            />
+                        ) : (
+                            <QueryFallback
+                                query={query}
+                                skeleton={<CityThreadSkeleton />}
+                                isInline
+                            />
+                        )}
+                    </View>
                 }
             />
             <CityThreadHeader cityName={cityName} isCoverVisible={isCoverVisible} />

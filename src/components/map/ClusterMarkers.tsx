@@ -1,7 +1,5 @@
 import { isInBoundingBox, type Pin } from '@pinfolk/contract';
 import { useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { MapViewport } from '@/device/map';
 import { expandBounds } from '@/lib/map/camera';
@@ -22,8 +20,6 @@ interface ClusterMarkersProps {
 export function ClusterMarkers(props: ClusterMarkersProps): ReactElement {
     const { pins, viewport, highlightedPostId, actions } = props;
     const { colorScheme } = useTheme();
-    // A thumbnail that failed offline can load once the server is back.
-    const isOnline = useStore(useServices().connectivityStore, (state) => state.isServerReachable);
     const clusters = useMemo(() => clusterPins(pins, viewport.zoom), [pins, viewport.zoom]);
     const expandedBounds = expandBounds(viewport.bounds);
     const nearbyClusters = clusters.filter((cluster) => isInBoundingBox(cluster, expandedBounds));
@@ -35,12 +31,7 @@ export function ClusterMarkers(props: ClusterMarkersProps): ReactElement {
                 const isHighlighted = cluster.pins.some((pin) => pin.postId === highlightedPostId);
                 return (
                     <PhotoMarker
-                        key={[
-                            cluster.pins[0].postId,
-                            cluster.pins.length,
-                            isHighlighted,
-                            isOnline,
-                        ].join()}
+                        key={[cluster.pins[0].postId, cluster.pins.length, isHighlighted].join()}
                         cluster={cluster}
                         isHighlighted={isHighlighted}
                         onPress={() => actions.openPosts(cluster.pins)}

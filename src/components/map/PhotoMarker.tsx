@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useImageRetry } from '@/hooks/useImageRetry';
 import { formatCount } from '@/lib/format';
 import { formatGroupTitle } from '@/lib/map/cityGroups';
 import type { PinCluster } from '@/lib/map/clustering';
@@ -23,16 +24,18 @@ export function PhotoMarker({ cluster, isHighlighted, onPress }: PhotoMarkerProp
     const { lat, lon, pins } = cluster;
     const { tw } = useTheme();
     const { MapMarker } = useServices().device.map;
-    const [isImageSettled, setIsImageSettled] = useState(false);
+    const { retryCount, reportFailure } = useImageRetry();
+    const [settledRetryCount, setSettledRetryCount] = useState<number>();
     const frameColor = isHighlighted ? 'bg-primary' : 'bg-white';
 
     return (
         <MapMarker
+            key={retryCount}
             {...MARKER_SIZE}
             coordinates={{ lat, lon }}
             anchor={TIP_ANCHOR}
             zIndex={isHighlighted ? 2 : 1}
-            isContentReady={isImageSettled}
+            isContentReady={settledRetryCount === retryCount}
             accessibilityLabel={`${formatCount(pins.length, 'post')}, ${formatGroupTitle(pins)}`}
             onPress={onPress}>
             <View style={[MARKER_SIZE, tw`items-center pt-2.5`]}>
@@ -43,8 +46,11 @@ export function PhotoMarker({ cluster, isHighlighted, onPress }: PhotoMarkerProp
                     <PinThumbnail
                         pin={pins[0]}
                         transition={0}
-                        onLoad={() => setIsImageSettled(true)}
-                        onError={() => setIsImageSettled(true)}
+                        onLoad={() => setSettledRetryCount(retryCount)}
+                        onError={() => {
+                            setSettledRetryCount(retryCount);
+                            reportFailure();
+                        }}
                         style={tw`size-full rounded-[14px]`}
                     />
                 </View>

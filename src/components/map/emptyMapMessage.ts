@@ -1,6 +1,6 @@
 import { RECENT_POST_DAYS, type Group } from '@pinfolk/contract';
-import { router } from 'expo-router';
 import type { PinScope } from '@/api/pins';
+import { NEW_POST_ACTION } from '@/components/post/newPostAction';
 import type { ButtonProps } from '@/components/ui/Button';
 
 export interface MapMessage {
@@ -20,6 +20,6 @@ export function getEmptyMapMessage(scope: PinScope, group: Group | undefined): M
     return {
         title: 'No places yet',
         message: 'Posts with a location show up here.',
-        action: { label: 'New post', onPress: () => router.navigate('/camera') },
+        action: NEW_POST_ACTION,
     };
 }

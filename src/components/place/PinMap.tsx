@@ -39,7 +39,8 @@ export function PinMap(props: PinMapProps): ReactElement {
     const mapRef = useRef<MapHandle>(null);
     const defaultCamera = { center, zoom: isCityOnly ? CITY_ZOOM : STREET_ZOOM };
     const [initialCamera] = useState(defaultCamera);
-    const [camera, setCamera] = useState<MapCamera>(defaultCamera);
+    const [reportedCamera, setReportedCamera] = useState<MapCamera>();
+    const camera = reportedCamera ?? initialCamera;
 
     const centerOnPin = useEffectEvent(() => {
         if (!isCenteredOn(camera, center)) mapRef.current?.moveCamera(defaultCamera);
@@ -47,8 +48,10 @@ export function PinMap(props: PinMapProps): ReactElement {
     useEffect(() => centerOnPin(), [isCityOnly]);
 
     function handleViewportChange(viewport: MapCamera): void {
-        setCamera(viewport);
-        if (!isLocked && !isCenteredOn(viewport, center)) onMove(viewport.center);
+        setReportedCamera(viewport);
+        // The first report only says that the map is ready.
+        if (!reportedCamera || isLocked) return;
+        if (!isCenteredOn(viewport, center)) onMove(viewport.center);
     }
 
     function stepPin(x: number, y: number): void {

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ANIMATION_DURATION_MS } from '@/constants/motion';
 import { useServices } from '@/contexts/ServicesContext';
+import { useImageRetry } from '@/hooks/useImageRetry';
 
 interface MediaImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
     mediaKey: string;
@@ -13,12 +14,14 @@ interface MediaImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
 
 /** A photo from the server, over its thumbhash. It crops unless `contentFit` says otherwise. */
 export function MediaImage(props: MediaImageProps): ReactElement {
-    const { mediaKey, size, thumbhash, ...imageProps } = props;
+    const { mediaKey, size, thumbhash, onError, ...imageProps } = props;
     const { api } = useServices();
+    const { retryCount, reportFailure } = useImageRetry();
     const source = useMemo(() => api.getMediaSource(mediaKey, size), [api, mediaKey, size]);
 
     return (
         <Image
+            key={retryCount}
             source={source}
             recyclingKey={mediaKey}
             cachePolicy="memory-disk"
@@ -26,6 +29,10 @@ export function MediaImage(props: MediaImageProps): ReactElement {
             placeholderContentFit="cover"
             // On Android a transition leaves recycled list cells blank.
             transition={Platform.OS === 'ios' ? ANIMATION_DURATION_MS : undefined}
+            onError={(event) => {
+                reportFailure();
+                onError?.(event);
+            }}
             {...imageProps}
         />
     );
