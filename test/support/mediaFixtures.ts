@@ -3,7 +3,13 @@ import { resolve } from 'node:path';
 import sharp from 'sharp';
 
 /** `test/fixtures/generate.sh` describes each clip. */
-type ClipName = 'colors-30s.mp4' | 'rotated-3s.mov' | 'silent-70s.mp4' | 'audio-only.mp4';
+type ClipName =
+    | 'colors-30s.mp4'
+    | 'rotated-3s.mov'
+    | 'silent-70s.mp4'
+    | 'bars-600s.mp4'
+    | 'audio-only.mp4'
+    | 'variable-rate.mp4';
 
 /** Every test runner starts in the repository root. */
 export function getClipPath(name: ClipName = 'colors-30s.mp4'): string {

@@ -40,7 +40,7 @@ export function startUpload(api: RunningApi, { token }: Account, headers = {}) {
             (error) => ({ error }),
         ),
         write: (chunk: Buffer) => new Promise((resolve) => request.write(chunk, resolve)),
-        end: () => request.end('\r\n--test-boundary--\r\n'),
+        end: (closingBoundary = '\r\n--test-boundary--\r\n') => request.end(closingBoundary),
         disconnect: () => request.destroy(),
     };
 }

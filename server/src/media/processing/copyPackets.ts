@@ -5,12 +5,14 @@ import {
     Mp4OutputFormat,
     Output,
     type Input,
-    type InputVideoTrack,
+    type InputTrack,
 } from 'mediabunny';
 import { ApiError } from '../../errors';
 
-/** The copy can end with a few packets past `end`, on which earlier frames depend. */
-const REORDERED_PACKET_MARGIN = 64;
+/** The index is built in memory. 60 s at 240 frames per second are 14,400 packets. */
+const MAX_PACKET_COUNT = 50_000;
+/** The copy includes a few packets around the range, which the decoder needs. */
+const PACKET_COUNT_MARGIN = 64;
 
 /** In seconds. */
 interface TimeRange {
@@ -37,7 +39,8 @@ export async function copyPackets(
             copy: { mode: 'forced' },
             // Without this the source's tags are copied, its location among them.
             tags: {},
-            video: async (track) => ({ maximumPacketCount: await getMaxPacketCount(track, trim) }),
+            video: (track) => getTrackOptions(track, trim),
+            audio: (track) => getTrackOptions(track, trim),
         });
         await assertNoTrackDiscarded(conversion);
         for (const track of output.tracks) track.metadata.name = undefined;
@@ -48,11 +51,11 @@ export async function copyPackets(
     }
 }
 
-/** The default estimate extrapolates the first frames, and fails on a variable frame rate. */
-async function getMaxPacketCount(
-    track: InputVideoTrack,
+/** Counts the packets: the default extrapolates from the first few, and fails on a variable rate. */
+async function getTrackOptions(
+    track: InputTrack,
     { start, end }: TimeRange,
-): Promise<number> {
+): Promise<{ maximumPacketCount: number }> {
     const sink = new EncodedPacketSink(track);
     const options = { metadataOnly: true };
     const firstPacket = await sink.getKeyPacket(start, options);
@@ -60,8 +63,14 @@ async function getMaxPacketCount(
     for await (const packet of sink.packets(firstPacket ?? undefined, undefined, options)) {
         if (packet.timestamp >= end) break;
         packetCount += 1;
+        if (packetCount > MAX_PACKET_COUNT) {
+            throw new ApiError(
+                'media_invalid',
+                `${track.type} track exceeds ${MAX_PACKET_COUNT} packets in the trim range`,
+            );
+        }
     }
-    return packetCount + REORDERED_PACKET_MARGIN;
+    return { maximumPacketCount: packetCount + PACKET_COUNT_MARGIN };
 }
 
 async function assertNoTrackDiscarded({ discardedTracks }: Conversion): Promise<void> {

@@ -20,6 +20,7 @@ import { resolveTrimRange, type TrimRange } from './trimRange';
 
 /** Some recorders declare a duration a few frames longer than their packets. */
 const MAX_MISSING_SECONDS = 1;
+const MAX_INT32 = 2 ** 31 - 1;
 
 // mediabunny's warnings about a member's file would bypass the structured log.
 Logging.level = LogLevel.Silent;
@@ -58,6 +59,8 @@ async function copyTrimmedVideo(
 ): Promise<ProcessedMedia['attributes']> {
     const track = await getCompleteVideoTrack(input);
     const durationMs = Math.round((await input.computeDuration()) * 1000);
+    const [width, height] = await Promise.all([track.getDisplayWidth(), track.getDisplayHeight()]);
+    assertPositiveInt32({ width, height, durationMs });
     const trimRange = resolveTrimRange(requestedTrim, durationMs);
 
     // A copy that starts between keyframes would only hide its first frames behind an edit list.
@@ -69,8 +72,8 @@ async function copyTrimmedVideo(
 
     return {
         type: 'video',
-        width: await track.getDisplayWidth(),
-        height: await track.getDisplayHeight(),
+        width,
+        height,
         durationMs,
         ...trimRange,
         sourceOffsetMs: Math.round(start * 1000),
@@ -89,4 +92,13 @@ async function getCompleteVideoTrack(input: Input): Promise<InputVideoTrack> {
         throw new ApiError('media_invalid', `video is truncated by ${missingSeconds.toFixed(1)} s`);
     }
     return track;
+}
+
+/** A corrupt header can hold values that fit neither the database nor a player's layout. */
+function assertPositiveInt32(values: Record<string, number>): void {
+    for (const [name, value] of Object.entries(values)) {
+        if (!(value >= 1 && value <= MAX_INT32)) {
+            throw new ApiError('media_invalid', `video ${name} (${value}) is out of range`);
+        }
+    }
 }
