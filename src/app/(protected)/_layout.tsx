@@ -21,6 +21,10 @@ export default function ProtectedLayout(): ReactElement {
                     options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
                 />
                 <Stack.Screen name="editor/[itemId]" options={{ gestureEnabled: false }} />
+                <Stack.Screen
+                    name="post/[id]/index"
+                    options={{ fullScreenGestureEnabled: false }}
+                />
                 <Stack.Screen name="composer" options={{ fullScreenGestureEnabled: false }} />
                 <Stack.Screen
                     name="place-picker/adjust"

@@ -13,7 +13,7 @@ import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { FEED_SCRIMS } from '@/constants/colors';
 import { useTheme } from '@/contexts/ThemeContext';
-import { formatRelativeTime } from '@/lib/format';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
 import type { Size } from '@/lib/mediaEdits';
 import { buildPostHref } from '@/lib/routes';
 import { FeedActions } from './FeedActions';
@@ -31,6 +31,7 @@ interface FeedCardProps extends Size {
 export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactElement {
     const { post, isActive, ...size } = props;
     const { tw } = useTheme();
+    const relativeTime = useRelativeTime(post.createdAt);
     const [mediaIndex, setMediaIndex] = useRecyclingState(0, [post.id]);
     const [isExpanded, setIsExpanded] = useRecyclingState(false, [post.id, post.caption]);
 
@@ -96,7 +97,7 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
                         {post.author.displayName}
                     </Text>
                     <Text variant="caption" maxFontSizeMultiplier={1.3} style={tw`shrink-0`}>
-                        · {formatRelativeTime(post.createdAt)}
+                        · {relativeTime}
                     </Text>
                 </View>
                 {post.caption !== '' && (

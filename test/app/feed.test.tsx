@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl, ScrollView } from 'react-native';
+import { createFriends, createMember, createPost, uploadVideo } from '../support/factories';
+import {
+    createDeviceWithFeed,
+    mockFullScreenCards,
+    reopenApp,
+    scrollToCard,
+    scrollToPost,
+} from '../support/feedSteps';
+import { buildPosts, LISBON_PLACE } from '../support/postFixtures';
+import { renderApp } from '../support/renderApp';
+import { setAppState } from '../support/systemEvents';
+import { testApi } from '../support/testApi';
+import { pressButton } from '../support/userActions';
+
+mockFullScreenCards();
+
+async function renderLongFeed(postCount: number) {
+    const member = await createMember(testApi);
+    const server = { postCount };
+    const { device, requestedCursors } = createDeviceWithFeed(() =>
+        buildPosts(server.postCount, { authorId: member.id }),
+    );
+    await renderApp({ member, device });
+    await screen.findByText(`Post ${postCount}`);
+    return { server, requestedCursors };
+}
+
+function expectScrollToTop() {
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+}
+
+test('a background refetch requests one page and keeps the card being read', async () => {
+    const { server, requestedCursors } = await renderLongFeed(100);
+    for (const index of [15, 35, 55, 65, 5]) await scrollToPost(index, `Post ${100 - index}`);
+
+    server.postCount = 102;
+    reopenApp();
+
+    expect(await screen.findByRole('button', { name: 'New posts' })).toBeOnTheScreen();
+    expect(screen.getByText('Post 95')).toBeOnTheScreen();
+    expect(requestedCursors.slice(4)).toEqual([null]);
+});
+
+test('pressing the active tab returns to the top', async () => {
+    await renderLongFeed(10);
+    await scrollToCard(4);
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
+
+    await waitFor(expectScrollToTop);
+});
+
+test("pulling to refresh scrolls to a friend's new post", async () => {
+    const { author, friend } = await createFriends(testApi);
+    await createPost(author, { caption: 'Yesterday' });
+    await renderApp({ member: friend });
+    await screen.findByText('Yesterday');
+    await createPost(author);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    await waitFor(expectScrollToTop);
+});
+
+test('shows the end card after the last post', async () => {
+    await renderLongFeed(2);
+
+    await scrollToCard(2);
+
+    expect(screen.getByText("You're all caught up")).toBeOnTheScreen();
+});
+
+test('the place opens its City Thread', async () => {
+    const { author, friend } = await createFriends(testApi);
+    await createPost(author, { place: LISBON_PLACE });
+    const { getPathname } = await renderApp({ member: friend });
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Alfama, Lisbon' }));
+
+    await waitFor(() => expect(getPathname()).toBe('/city'));
+});
+
+describe('with two videos', () => {
+    async function renderVideoFeed() {
+        const { author, friend } = await createFriends(testApi);
+        const olderPost = await createPost(author, { media: [await uploadVideo(author)] });
+        await createPost(author, { media: [await uploadVideo(author)] });
+        const { video } = (await renderApp({ member: friend })).device;
+        await waitFor(() => expect(video.getLoadedPlayer().isPlaying).toBe(true));
+        return { video, olderPost, player: video.getLoadedPlayer() };
+    }
+
+    test('plays muted until the member unmutes', async () => {
+        const { player } = await renderVideoFeed();
+        expect(player.isMuted).toBe(true);
+
+        await pressButton('Unmute');
+
+        expect(player.isMuted).toBe(false);
+    });
+
+    test('a tap pauses', async () => {
+        const { player } = await renderVideoFeed();
+
+        await pressButton('Video by Ana, pause');
+
+        await waitFor(() => expect(player.isPlaying).toBe(false));
+    });
+
+    test('a swipe leaves one player, for the visible video', async () => {
+        const { video, olderPost } = await renderVideoFeed();
+
+        await scrollToCard(1);
+
+        const uris = video.players
+            .filter(({ isReleased }) => !isReleased)
+            .map(({ source }) => source.uri);
+        expect(uris).toEqual([`${testApi.url}/media/${olderPost.media[0].key}`]);
+    });
+
+    test('stops playback in the background', async () => {
+        const { player } = await renderVideoFeed();
+
+        setAppState('background');
+
+        expect(player.isPlaying).toBe(false);
+    });
+
+    test('stops playback when another screen opens', async () => {
+        const { player } = await renderVideoFeed();
+
+        await pressButton('My QR');
+
+        await waitFor(() => expect(player.isPlaying).toBe(false));
+    });
+});
