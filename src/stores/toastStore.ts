@@ -4,6 +4,8 @@ export interface Toast {
     message: string;
     tone?: 'info' | 'success' | 'error';
     action?: { label: string; onPress(): void };
+    /** For a short toast that must not cover the controls at the top of the content. */
+    isOverHeader?: boolean;
 }
 
 interface ToastState {

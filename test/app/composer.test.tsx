@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { firePan, selectOption, waitForFeedPost } from '../support/cameraSteps';
 import { openComposer, selectGroups, typeCaption } from '../support/composerSteps';
-import { createLocalPhotos } from '../support/draftHarness';
+import { createLocalPhotos, shareDraft } from '../support/draftHarness';
 import { createFriends, createFriendship, createGroup, createMember } from '../support/factories';
+import { renderApp } from '../support/renderApp';
 import { testApi } from '../support/testApi';
-import { pressButton } from '../support/userActions';
+import { pressButton, pressTab } from '../support/userActions';
 
 const mockOnThumbnailRender = jest.fn();
 
@@ -144,6 +145,20 @@ test('the Feed shows a published post before it has refetched', async () => {
     await pressButton('Share');
 
     expect(await screen.findByText('Just now')).toBeOnTheScreen();
+});
+
+test('Me and the Map, which were already loaded, show a published post', async () => {
+    const { services } = await renderApp({ member: await createMember(testApi), url: '/map' });
+    await screen.findByText('No places yet');
+    await pressTab('Me');
+    await screen.findByLabelText('0 Posts');
+
+    await shareDraft(services, { place: { name: '', lat: 35.01, lon: 135.77, source: 'search' } });
+
+    expect(await screen.findByLabelText('1 Post')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Post in Kyoto/)).toBeOnTheScreen();
+    await pressTab('Map');
+    expect(await screen.findByLabelText('1 post, Kyoto')).toBeOnTheScreen();
 });
 
 test('declining to discard keeps the post', async () => {

@@ -1,3 +1,4 @@
+import { selectOption } from '../playwright/cameraSteps';
 import { composePost } from '../playwright/composerSteps';
 import type { Phone } from '../playwright/phone';
 import { createGroup } from '../support/factories';
@@ -8,8 +9,8 @@ const FILE_PATHS = ['picos-trail.jpg', 'lake.mp4', 'summit-sunset.jpg', 'stream.
 );
 const CAPTION = 'Last day in the mountains. We found the lake again!';
 
-function pressChoice({ page }: Phone, role: 'radio' | 'checkbox', name: string) {
-    return page.getByRole(role, { name }).click();
+function selectGroup({ page }: Phone, name: string) {
+    return page.getByRole('checkbox', { name }).click();
 }
 
 test('filled', async ({ openApp, members }) => {
@@ -18,10 +19,10 @@ test('filled', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'new');
 
     await phone.page.getByLabel('Caption', { exact: true }).fill(CAPTION);
-    await pressChoice(phone, 'radio', 'Current location');
+    await selectOption(phone, 'Current location');
     await phone.pressButton(/^All mutual friends/);
-    await pressChoice(phone, 'checkbox', 'Family');
-    await pressChoice(phone, 'checkbox', 'Best Friends');
+    await selectGroup(phone, 'Family');
+    await selectGroup(phone, 'Best Friends');
     await saveScreenshots(phone, 'audience');
 
     await phone.pressButton(/^Done/);
@@ -61,7 +62,7 @@ test('long text', async ({ openApp, members }) => {
     await composePost(phone, FILE_PATHS, `${CAPTION} `.repeat(10));
     await phone.pressButton(/^All mutual friends/);
     for (const groupName of ['Family', 'Best Friends', name]) {
-        await pressChoice(phone, 'checkbox', groupName);
+        await selectGroup(phone, groupName);
     }
     await phone.pressButton(/^Done/);
     await saveScreenshots(phone, 'long-text');
@@ -71,7 +72,7 @@ test('long text', async ({ openApp, members }) => {
 });
 
 test('without friends', async ({ openApp, members }) => {
-    const phone = await openApp({ member: members.amir });
+    const phone = await openApp({ member: members.priya });
     await composePost(phone, FILE_PATHS.slice(0, 1));
     await expect(phone.page.getByText('No one else can see this yet')).toBeVisible();
     await phone.network.setOnline(false);
@@ -114,7 +115,7 @@ test('edit post', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'edit-post');
 
     await phone.network.failRequests('PATCH /posts/*');
-    await pressChoice(phone, 'radio', 'None');
+    await selectOption(phone, 'None');
     await phone.pressButton('Save');
     await expect(phone.page.getByText('Something went wrong')).toBeVisible();
     await saveScreenshots(phone, 'edit-post-error');

@@ -1,3 +1,4 @@
+import { selectOption } from '../playwright/cameraSteps';
 import { composePost } from '../playwright/composerSteps';
 import type { Phone } from '../playwright/phone';
 import { expect, getDemoMediaPath, saveScreenshots, test } from './fixtures';
@@ -39,7 +40,7 @@ test('offline', async ({ openApp, members }) => {
         [getDemoMediaPath('lake.mp4')],
         'No signal up here, and nobody minds. '.repeat(5),
     );
-    await phone.page.getByRole('radio', { name: 'Current location' }).click();
+    await selectOption(phone, 'Current location');
     await phone.network.setOnline(false);
     await phone.pressButton('Share');
     await expect(phone.page.getByText('Saved as a draft')).toBeVisible();

@@ -8,6 +8,9 @@ import { TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { describeCaptionError } from '@/lib/captionValidation';
 
+/** Far above any valid caption. Android cannot read back a stored draft list of over 2 MB. */
+const MAX_INPUT_CODE_UNITS = 10_000;
+
 interface CaptionFieldProps {
     value: string;
     onChange(caption: string): void;
@@ -23,6 +26,7 @@ export function CaptionField({ value, onChange }: CaptionFieldProps): ReactEleme
                 aria-label="Caption"
                 placeholder="Write a caption…"
                 multiline
+                maxLength={MAX_INPUT_CODE_UNITS}
                 textAlignVertical="top"
                 value={value}
                 onChangeText={onChange}

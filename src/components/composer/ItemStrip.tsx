@@ -75,7 +75,7 @@ export function ItemStrip({ items, isAdding, onAdd }: ItemStripProps): ReactElem
             <View style={tw`mt-1 min-h-9 flex-row items-center pr-1.5`}>
                 <Text variant="metadata" color="label-tertiary" style={tw`flex-1`}>
                     {items.length === 0
-                        ? 'Add a photo or video to share.'
+                        ? 'Add a photo or video to share'
                         : 'Tap an item to edit it'}
                 </Text>
                 {items.length > 1 && (

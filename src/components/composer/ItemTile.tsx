@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DraftItem } from '@/lib/draftItem';
@@ -34,7 +35,10 @@ export function ItemTile({ item, index, width, height }: ItemTileProps): ReactEl
                 <ItemThumbnail item={item} width={width} height={height} />
                 {item.type === 'video' && (
                     <View style={tw`absolute bottom-1 left-1 rounded-md bg-scrim px-1`}>
-                        <Text variant="badge" color="white" maxFontSizeMultiplier={1.2}>
+                        <Text
+                            variant="badge"
+                            color="white"
+                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                             {formatDuration(getTrimLengthMs(item.edits))}
                         </Text>
                     </View>

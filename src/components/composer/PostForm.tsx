@@ -7,6 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { describeCaptionError } from '@/lib/captionValidation';
 import type { PostFields } from '@/lib/draft';
 import { AudienceField } from './AudienceField';
+import { AudienceReminder } from './AudienceReminder';
 import { CaptionField } from './CaptionField';
 
 interface PostFormProps {
@@ -44,6 +45,7 @@ export function PostForm({
                 <AudienceField value={fields} onChange={onChange} />
             </FormScrollView>
             <Footer>
+                <AudienceReminder value={fields} />
                 <Button {...submitAction} isDisabled={isIncomplete || submitAction.isDisabled} />
             </Footer>
         </>

@@ -6,15 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDrafts } from '@/hooks/useDrafts';
 import { canRetryDraft, describeDraftState, findFeaturedDraft } from '@/lib/draftSummary';
 import { formatCount } from '@/lib/format';
 import { DraftStatus } from './DraftStatus';
-
-/** The banner lies over the Feed, which must stay visible with large text. */
-const MAX_BANNER_FONT_SCALE = 1.3;
 
 /** The state of the unsent posts, which opens Drafts. Renders nothing when there are none. */
 export function DraftBanner(): ReactElement | null {
@@ -43,7 +41,7 @@ export function DraftBanner(): ReactElement | null {
                 <View style={tw`flex-1`}>
                     <DraftStatus
                         state={draft.state}
-                        maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     />
                 </View>
                 {!canRetry && <Icon name="chevron-forward" size={18} color="label-tertiary" />}

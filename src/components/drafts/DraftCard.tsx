@@ -9,6 +9,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { Draft } from '@/lib/draft';
 import { canRetryDraft } from '@/lib/draftSummary';
 import { formatCount } from '@/lib/format';
+import { formatPlaceTitle } from '@/lib/places';
 import { DraftStatus } from './DraftStatus';
 import { useDraftActions } from './useDraftActions';
 
@@ -17,7 +18,11 @@ export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }): R
     const { draftManager } = useServices();
     const actions = useDraftActions(draft.id);
     const audience = useAudience(draft);
-    const details = [formatCount(draft.items.length, 'item'), draft.place?.name, audience.title];
+    const details = [
+        formatCount(draft.items.length, 'item'),
+        draft.place && formatPlaceTitle(draft.place, undefined),
+        audience.title,
+    ];
 
     return (
         <View style={tw`gap-3 rounded-2xl border border-separator bg-sheet p-3`}>

@@ -35,10 +35,11 @@ export function ToastHost(): ReactElement | null {
     }, [toast, dismissToast]);
 
     if (!toast) return null;
-    const { message, tone = 'info', action } = toast;
+    const { message, tone = 'info', action, isOverHeader } = toast;
 
     return (
-        <Overlay style={[tw`inset-x-4 items-center`, { top: insets.top + 56 }]}>
+        <Overlay
+            style={[tw`inset-x-4 items-center`, { top: insets.top + (isOverHeader ? 2 : 56) }]}>
             <Animated.View
                 key={message}
                 role="alert"

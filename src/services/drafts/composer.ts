@@ -103,6 +103,7 @@ export function createComposer({ device, draftStore, toastStore }: ComposerDepen
             showToast({
                 message: item.type === 'photo' ? 'Photo removed' : 'Video removed',
                 action: { label: 'Undo', onPress: () => addItem(draft.id, item, index) },
+                isOverHeader: true,
             });
         },
         moveItem(itemId, index) {

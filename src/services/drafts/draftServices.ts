@@ -33,12 +33,15 @@ export function createDraftServices(
     appDependencies: DraftServicesDependencies,
 ): DraftServices & { draftPersistence: AccountResource } {
     const { device, queryClient, toastStore } = appDependencies;
+    const draftStore = createDraftStore();
     const dependencies = {
         ...appDependencies,
         files: device.files,
-        draftStore: createDraftStore(),
+        draftStore,
         onPublished(post: Post): void {
             addPublishedPost(queryClient, post);
+            // While other drafts remain, the toast would cover their banner.
+            if (draftStore.getState().drafts.length > 1) return;
             toastStore.getState().showToast({ message: 'Post shared', tone: 'success' });
         },
         onDeleted(postId: string): void {
@@ -49,7 +52,7 @@ export function createDraftServices(
     const uploadQueue = createUploadQueue(dependencies);
 
     return {
-        draftStore: dependencies.draftStore,
+        draftStore,
         composer: createComposer(dependencies),
         uploadQueue,
         draftManager: createDraftManager({ ...dependencies, uploadQueue }),

@@ -6,7 +6,7 @@ import {
     startServices,
     waitUntil,
 } from '../../../test/support/draftHarness';
-import { createLocalVideo } from '../../../test/fakes/device/localMedia';
+import { createLocalPhoto, createLocalVideo } from '../../../test/fakes/device/localMedia';
 import { setAppState } from '../../../test/support/systemEvents';
 
 const VIDEO_UPLOAD = 'POST /media?trimStartMs';
@@ -56,14 +56,16 @@ test('retries at once when the app returns to the foreground', async () => {
     expect(app.getDrafts()[0].state.status).toBe('queued');
 });
 
-test('a permanent refusal stops the draft and names its reason', async () => {
+test('a permanent refusal stops the draft and names the item and the reason', async () => {
     const app = await startServices();
     const audioOnlyClip = await createLocalVideo({ clipName: 'audio-only.mp4', durationMs: 1_000 });
 
-    await shareDraft(app, { media: [audioOnlyClip] });
+    await shareDraft(app, { media: [await createLocalPhoto(), audioOnlyClip] });
 
     await app.waitForStatuses(['rejected']);
-    expect(app.getDrafts()[0].state).toMatchObject({ error: expect.stringContaining('damaged') });
+    expect(app.getDrafts()[0].state).toMatchObject({
+        error: expect.stringMatching(/^Item 2: .*damaged/),
+    });
 });
 
 test('names the item whose file is missing', async () => {

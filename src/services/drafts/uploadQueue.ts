@@ -6,7 +6,7 @@ import type { Draft } from '@/lib/draft';
 import type { DraftEvent } from '@/lib/draftState';
 import { hasErrorCode } from '@/lib/errors';
 import { subscribeToReconnect, type ConnectivityStore } from '@/stores/connectivityStore';
-import { dispatchDraftEvent } from '@/stores/draftStore';
+import { dispatchDraftEvent, findDraft } from '@/stores/draftStore';
 import type { SessionStore } from '@/stores/sessionStore';
 import { publishDraft, type PublisherDependencies } from './draftPublisher';
 import { removeDraft } from './draftRemoval';
@@ -16,7 +16,7 @@ import { createFailureEvent } from './failureEvent';
 export interface UploadQueue {
     /** The uploaded part of the bytes of the draft that is uploading, from 0 to 100. */
     progressStore: StoreApi<{ percent: number }>;
-    /** Resolves once the attempt in progress has ended. With `draftId`, spares that of another draft. */
+    /** Cancels the running attempt, if it is for `draftId`, and resolves once it has ended. */
     cancelAttempt(draftId?: string): Promise<void>;
     /** Returns the function that stops it. */
     start(): () => void;
@@ -70,7 +70,8 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
             // A 404 means that an earlier attempt created the post, and its author has deleted it.
             if (!hasErrorCode(error, 'not_found')) {
                 if (signal.aborted || (await detectOutage())) return;
-                return dispatchEvent(createFailureEvent(error), draftId);
+                const { items } = findDraft(draftStore.getState(), draftId) ?? draft;
+                return dispatchEvent(createFailureEvent(error, items), draftId);
             }
         }
         await removeDraft(draftStore, device.files, draft);

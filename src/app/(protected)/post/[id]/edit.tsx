@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePostQuery } from '@/api/posts';
 import { EditPostForm } from '@/components/composer/EditPostForm';
+import { PostFormSkeleton } from '@/components/composer/PostFormSkeleton';
 import { PostUnavailableScreen } from '@/components/post/PostUnavailableScreen';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { Header } from '@/components/ui/Header';
@@ -18,7 +19,9 @@ export default function EditPostScreen(): ReactElement {
     const postQuery = usePostQuery(id);
     const post = postQuery.data;
 
-    if (post === undefined) return <FallbackScreen title={TITLE} query={postQuery} />;
+    if (post === undefined) {
+        return <FallbackScreen title={TITLE} query={postQuery} skeleton={<PostFormSkeleton />} />;
+    }
     if (post === null) return <PostUnavailableScreen title={TITLE} />;
     if (userId && post.authorId !== userId) return <Redirect href={buildPostHref(id)} />;
     return (
