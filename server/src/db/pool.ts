@@ -3,6 +3,9 @@ import type { Timestamp } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const SESSION_SETTINGS_SQL = `
+    set search_path = public; set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`;
+
 /** Converts `2027-01-08 04:14:59.12+00` without constructing a Date for each value. */
 function parseUtcTimestamp(text: string): Timestamp {
     const milliseconds = text.slice(20, -3).padEnd(3, '0');
@@ -27,7 +30,7 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
         types,
         async onConnect(client) {
             client.on('error', ignoreConnectionError);
-            await client.query(`set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`);
+            await client.query(SESSION_SETTINGS_SQL);
         },
         ...config,
     });

@@ -3,15 +3,16 @@ import { isWellFormedInviteToken } from './inviteService';
 
 const STYLESHEET = `
     body { margin: 0; min-height: 100dvh; display: grid; place-items: center; color: #fff;
-        background: linear-gradient(#063540, #000 65%); font: 17px/1.45 system-ui, sans-serif; }
-    main { max-width: 340px; padding: 32px 24px; text-align: center; }
-    svg { width: 72px; fill: #22d3ee; }
+        background: linear-gradient(#083344, #000 65%); font: 17px/1.45 system-ui, sans-serif; }
+    main { max-width: 340px; padding: 32px 24px; text-align: center; text-wrap: balance; }
+    svg { width: 64px; fill: #22d3ee; }
+    circle { fill: none; stroke: #000; stroke-width: 4.5; }
     h1 { margin: 16px 0 12px; font-size: 30px; line-height: 1.15; letter-spacing: -0.02em; }
     p { margin: 0; color: #c4c9d1; }
     a { display: block; margin: 32px 0 20px; padding: 15px; border-radius: 999px;
         background: #22d3ee; color: #000; font-weight: 600; text-decoration: none; }
     a:active { opacity: 0.8; }
-    small { color: #9ca3af; font-size: 14px; }`;
+    small { display: block; color: #9ca3af; font-size: 14px; }`;
 
 function renderContent(token: string): string {
     if (!isWellFormedInviteToken(token)) {
@@ -38,8 +39,10 @@ export function renderInvitePage(token: string): string {
 </head>
 <body>
     <main>
-        <svg viewBox="0 0 24 24" aria-hidden="true"><path fill-rule="evenodd"
-            d="M12 23S4 15.5 4 9a8 8 0 0 1 16 0c0 6.5-8 14-8 14Zm0-11a3 3 0 1 0 0-6 3 3 0 0 0 0 6Z"/></svg>
+        <svg viewBox="0 0 64 78" aria-hidden="true">
+            <path d="M32 0C14.3 0 0 14 0 31.4 0 49 17.5 65.5 32 78 46.5 65.5 64 49 64 31.4 64 14 49.7 0 32 0Z"/>
+            <circle cx="24" cy="31" r="11.5"/><circle cx="40" cy="31" r="11.5"/>
+        </svg>
         ${renderContent(token)}
     </main>
 </body>
