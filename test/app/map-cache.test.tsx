@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { formatBoundingBox } from '@pinfolk/contract';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../fakes/device/fakeDevice';
 import { FAKE_CITIES } from '../fakes/geocoder';
 import { createFriends } from '../support/factories';
@@ -91,14 +92,15 @@ describe('viewport requests', () => {
         return { device, signals };
     }
 
-    test('a burst of movements makes one request', async () => {
+    test('a burst of movements requests only the last viewport', async () => {
         const { device, signals } = await holdNorthernViewports();
-        jest.useFakeTimers();
 
         for (const zoom of [9, 10, 11]) device.map.moveCamera({ center: paris, zoom });
-        await act(() => jest.advanceTimersByTimeAsync(500));
-        jest.useRealTimers();
 
+        const bbox = encodeURIComponent(formatBoundingBox(device.map.getViewport().bounds));
+        await waitFor(() =>
+            expect(device.network.getRequests()).toContain(`GET /map?bbox=${bbox}`),
+        );
         expect(signals).toHaveLength(1);
     });
 

@@ -8,13 +8,6 @@ async function waitForPins({ page }: Phone) {
     await expect(page.getByRole('button', { name: BARCELONA_CARD })).toBeVisible();
 }
 
-async function dragMap({ page }: Phone, distanceX: number) {
-    await page.mouse.move(20, 200);
-    await page.mouse.down();
-    await page.mouse.move(20 + distanceX, 200, { steps: 2 });
-    await page.mouse.up();
-}
-
 for (const display of ['large', 'small'] as const) {
     test(`pins on the ${display} display`, async ({ openApp, members }) => {
         const phone = await openApp({ member: members.elena, path: '/map', display });
@@ -58,7 +51,7 @@ test('incomplete viewport', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'truncated');
 
     await phone.network.failRequests('GET /map');
-    await phone.pressButton('Zoom in to see more');
+    await phone.pressButton('Go to my location');
     await expect(phone.page.getByText("Couldn't update. Retry")).toBeVisible();
     await saveScreenshots(phone, 'viewport-error');
 });
@@ -73,9 +66,8 @@ test('no posts in view, or from a group', async ({ openApp, members }) => {
     await createGroup(members.elena, { name: 'Tuesday climbing at the quarry' });
     const phone = await openApp({ member: members.elena, path: '/map' });
     await waitForPins(phone);
-    await phone.page.mouse.move(40, 640);
-    await phone.page.mouse.wheel(0, -800);
-    await dragMap(phone, 200);
+    await phone.updateSettings({ location: { lat: 64.1466, lon: -21.9426 } });
+    await phone.pressButton('Go to my location');
     await expect(phone.page.getByText('No posts here')).toBeVisible();
     await saveScreenshots(phone, 'empty-viewport');
 

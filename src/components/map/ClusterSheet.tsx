@@ -3,6 +3,7 @@ import type { Pin } from '@pinfolk/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SheetFrame } from '@/components/ui/SheetFrame';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +15,7 @@ import {
     formatGroupSummary,
     formatGroupTitle,
     groupPinsByCity,
+    NO_CITY_TITLE,
     type PinGroup,
 } from '@/lib/map/cityGroups';
 import { PinThumbnail } from './PinThumbnail';
@@ -27,7 +29,13 @@ interface ClusterSheetProps {
     onClose(): void;
 }
 
-function PostTile({ pin, onPress }: { pin: Pin; onPress(): void }): ReactElement {
+interface PostTileProps {
+    pin: Pin;
+    hasTitle: boolean;
+    onPress(): void;
+}
+
+function PostTile({ pin, hasTitle, onPress }: PostTileProps): ReactElement {
     const { tw } = useTheme();
     const title = formatGroupTitle([pin]);
     const date = formatDate(pin.createdAt);
@@ -37,9 +45,11 @@ function PostTile({ pin, onPress }: { pin: Pin; onPress(): void }): ReactElement
             onPress={onPress}
             style={tw`w-1/3 px-1 pt-3`}>
             <PinThumbnail pin={pin} style={tw`mb-1.5 aspect-square w-full rounded-xl`} />
-            <Text variant="metadata" weight="semibold" numberOfLines={1}>
-                {title}
-            </Text>
+            {hasTitle && (
+                <Text variant="metadata" weight="semibold" numberOfLines={1}>
+                    {title}
+                </Text>
+            )}
             <Text variant="metadata" color="label-secondary">
                 {date}
             </Text>
@@ -51,7 +61,9 @@ export function ClusterSheet(props: ClusterSheetProps): ReactElement {
     const { pins, hasCityRows, actions, onClose } = props;
     const { tw } = useTheme();
     const paddingBottom = useBottomPadding();
-    const isInCityRow = (pin: Pin): boolean => hasCityRows && pin.cityKey !== '';
+    const cityRows = groupPinsByCity(pins.filter((pin) => hasCityRows && pin.cityKey !== ''));
+    const gridPins = pins.filter((pin) => !hasCityRows || pin.cityKey === '');
+    const hasTileTitles = groupPinsByCity(gridPins).length > 1;
 
     const header = (
         <>
@@ -61,7 +73,7 @@ export function ClusterSheet(props: ClusterSheetProps): ReactElement {
                 onClose={onClose}
             />
             <View style={tw`pt-1`}>
-                {groupPinsByCity(pins.filter(isInCityRow)).map((cityPins) => (
+                {cityRows.map((cityPins) => (
                     <ListRow
                         key={cityPins[0].cityKey}
                         leading={<PinThumbnail pin={cityPins[0]} style={tw`size-13 rounded-xl`} />}
@@ -75,13 +87,14 @@ export function ClusterSheet(props: ClusterSheetProps): ReactElement {
                     />
                 ))}
             </View>
+            {cityRows.length > 0 && gridPins.length > 0 && <SectionTitle title={NO_CITY_TITLE} />}
         </>
     );
 
     return (
         <SheetFrame onClose={onClose}>
             <BottomSheetFlatList
-                data={pins.filter((pin) => !isInCityRow(pin))}
+                data={gridPins}
                 keyExtractor={(pin: Pin) => pin.postId}
                 numColumns={3}
                 windowSize={5}
@@ -89,7 +102,11 @@ export function ClusterSheet(props: ClusterSheetProps): ReactElement {
                 contentContainerStyle={{ paddingBottom }}
                 ListHeaderComponent={header}
                 renderItem={({ item: pin }: { item: Pin }) => (
-                    <PostTile pin={pin} onPress={() => actions.openPosts([pin])} />
+                    <PostTile
+                        pin={pin}
+                        hasTitle={hasTileTitles}
+                        onPress={() => actions.openPosts([pin])}
+                    />
                 )}
             />
         </SheetFrame>

@@ -1,7 +1,8 @@
 import type { Coordinates, Group, Pin } from '@pinfolk/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { PinScope } from '@/api/pins';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Overlay } from '@/components/ui/Overlay';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -11,15 +12,12 @@ import type { Size } from '@/lib/mediaEdits';
 import { CityCardRow } from './CityCardRow';
 import { ClusterMarkers } from './ClusterMarkers';
 import { getEmptyMapMessage } from './emptyMapMessage';
+import { EmptyViewportCard } from './EmptyViewportCard';
 import { LocateButton } from './LocateButton';
 import { LocationDot } from './LocationDot';
-import { MapNotice } from './MapNotice';
 import { useMapCamera, type MapFocus } from './useMapCamera';
 import type { PinActions } from './usePinNavigation';
 import { ViewportStatus } from './ViewportStatus';
-
-/** On a shorter map the cards would cover the pins. */
-const MIN_HEIGHT_WITH_CARDS = 340;
 
 interface InteractiveMapProps {
     scope: PinScope;
@@ -38,22 +36,11 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
     const { mapProps, viewport, moveCamera, showLatestPins } = useMapCamera(pins, size, focus);
     const [location, setLocation] = useState<Coordinates>();
     const [bottomInset, setBottomInset] = useState(0);
+    const visiblePins = viewport ? filterPins(pins, viewport) : pins;
 
     function showLocation(center: Coordinates): void {
         setLocation(center);
         moveCamera({ center, zoom: CITY_ZOOM });
-    }
-
-    function renderCards(visiblePins: Pin[]): ReactElement {
-        if (visiblePins.length > 0) return <CityCardRow pins={visiblePins} actions={actions} />;
-        if (pins.length === 0) return <MapNotice {...getEmptyMapMessage(scope, group)} />;
-        return (
-            <MapNotice
-                title="No posts here"
-                message="Move the map or zoom out."
-                action={{ label: 'Show latest', onPress: showLatestPins }}
-            />
-        );
     }
 
     return (
@@ -86,18 +73,30 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
                     />
                 </Overlay>
             )}
-            <Overlay style={tw`inset-x-0 bottom-0`}>
-                {scope.type === 'all' && <LocateButton onLocate={showLocation} />}
-                {size.height >= MIN_HEIGHT_WITH_CARDS && (
+            {pins.length === 0 ? (
+                <Overlay style={[tw`inset-x-5 bottom-5 justify-center`, { top: topInset }]}>
+                    <View style={tw`elevated shrink rounded-3xl bg-sheet`}>
+                        <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`py-2`}>
+                            <EmptyState isInline {...getEmptyMapMessage(scope, group)} />
+                        </ScrollView>
+                    </View>
+                </Overlay>
+            ) : (
+                <Overlay style={tw`inset-x-0 bottom-0`}>
+                    {scope.type === 'all' && <LocateButton onLocate={showLocation} />}
                     <View
                         // Only grows: the inset changes the viewport, which can change the cards.
                         onLayout={({ nativeEvent }) =>
                             setBottomInset(Math.max(bottomInset, nativeEvent.layout.height))
                         }>
-                        {renderCards(viewport ? filterPins(pins, viewport) : pins)}
+                        {visiblePins.length > 0 ? (
+                            <CityCardRow key={group?.id} pins={visiblePins} actions={actions} />
+                        ) : (
+                            <EmptyViewportCard onShowLatest={showLatestPins} />
+                        )}
                     </View>
-                )}
-            </Overlay>
+                </Overlay>
+            )}
         </View>
     );
 }

@@ -34,7 +34,7 @@ export function MapScreen(): ReactElement {
     const groups = useGroupsQuery().data ?? [];
     const [groupId, setGroupId] = useState<string>();
     const [focus, setFocus] = useState<MapFocus>();
-    const [overlayHeight, setOverlayHeight] = useState(insets.top);
+    const [overlayHeight, setOverlayHeight] = useState(0);
     const group = groups.find(({ id }) => id === groupId);
 
     function focusPost(post: Post | null): void {
@@ -48,10 +48,15 @@ export function MapScreen(): ReactElement {
     return (
         <Screen>
             {postId !== undefined && <PostLoader postId={postId} onLoad={focusPost} />}
-            <PostMap scope={{ type: 'all' }} group={group} focus={focus} topInset={overlayHeight} />
+            <PostMap
+                scope={{ type: 'all' }}
+                group={group}
+                focus={focus}
+                topInset={insets.top + overlayHeight}
+            />
             <Overlay
                 onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
-                style={[tw`inset-x-0 top-0`, { paddingTop: insets.top }]}>
+                style={[tw`inset-x-0`, { top: insets.top }]}>
                 {groups.length > 0 && (
                     <GroupChips
                         groups={groups}

@@ -3,7 +3,7 @@ import type { PinScope } from '@/api/pins';
 import { NEW_POST_ACTION } from '@/components/post/newPostAction';
 import type { ButtonProps } from '@/components/ui/Button';
 
-export interface MapMessage {
+interface MapMessage {
     title: string;
     message: string;
     action?: ButtonProps;

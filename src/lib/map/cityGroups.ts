@@ -1,6 +1,8 @@
 import type { Pin } from '@pinfolk/contract';
 import { formatCount, formatRelativeTime } from '@/lib/format';
 
+export const NO_CITY_TITLE = 'Outside a city';
+
 /** At least one pin, newest first. */
 export type PinGroup = [Pin, ...Pin[]];
 
@@ -25,7 +27,7 @@ export function findSharedCityKey([first, ...others]: PinGroup): string | null {
 export function formatGroupTitle(pins: PinGroup): string {
     const groups = groupPinsByCity(pins);
     const cityName = pins.find((pin) => pin.cityKey !== '')?.cityName;
-    if (cityName === undefined) return 'Outside a city';
+    if (cityName === undefined) return NO_CITY_TITLE;
     return groups.length === 1 ? cityName : `${cityName} +${groups.length - 1}`;
 }
 

@@ -3,23 +3,20 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { MapMessage } from './emptyMapMessage';
 
 /** Replaces the city cards while no pin is in view. */
-export function MapNotice({ title, message, action }: MapMessage): ReactElement {
+export function EmptyViewportCard({ onShowLatest }: { onShowLatest(): void }): ReactElement {
     const { tw } = useTheme();
     return (
         <View
             style={tw`elevated m-3.5 min-h-19 flex-row flex-wrap content-center items-center gap-x-3 gap-y-2 rounded-2xl bg-sheet px-4 py-2`}>
-            <View style={tw`grow basis-32`}>
-                <Text weight="bold" numberOfLines={2}>
-                    {title}
-                </Text>
+            <View style={tw`grow basis-28`}>
+                <Text weight="bold">No posts here</Text>
                 <Text variant="metadata" color="label-secondary">
-                    {message}
+                    Try zooming out.
                 </Text>
             </View>
-            {action && <Button size="small" {...action} />}
+            <Button size="small" label="Show latest" onPress={onShowLatest} />
         </View>
     );
 }
