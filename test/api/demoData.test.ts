@@ -18,8 +18,11 @@ const SEEDED_TABLES = [
 const api = await setUpApi();
 const sessions = await seedDemoData(api.dependencies);
 
+/** Sets, because PostgreSQL returns rows in no fixed order. */
 function readSeededRows() {
-    return Promise.all(SEEDED_TABLES.map((tableName) => api.readRows(tableName)));
+    return Promise.all(
+        SEEDED_TABLES.map(async (tableName) => new Set(await api.readRows(tableName))),
+    );
 }
 
 test("fills the main member's feed with posts from several weeks", async () => {

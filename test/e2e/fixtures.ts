@@ -14,6 +14,7 @@ interface WorkerFixtures {
 /** Each worker runs the built server on its own database. Tests create their own members. */
 export const test = previewTest.extend<object, WorkerFixtures>({
     database: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
         async ({}, runTests) => {
             const database = await createTestDatabase();
             await runTests(database);
@@ -22,6 +23,7 @@ export const test = previewTest.extend<object, WorkerFixtures>({
         { scope: 'worker' },
     ],
     smtpServer: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
         async ({}, runTests) => {
             const smtpServer = await startSmtpServer();
             await runTests(smtpServer);

@@ -10,8 +10,9 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../dev/expoCli';
 export default async function servePreview() {
     if (process.env.PREVIEW_URL) return;
 
-    const exportArguments = [EXPO_CLI_PATH, 'export', 'dev/preview', '--platform', 'web'];
+    const exportArguments = [EXPO_CLI_PATH, 'export', '--platform', 'web'];
     await promisify(execFile)(process.execPath, [...exportArguments, '--no-minify'], {
+        cwd: 'dev/preview',
         env: EXPO_ENVIRONMENT,
     });
 

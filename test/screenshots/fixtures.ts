@@ -10,6 +10,7 @@ export { saveScreenshots } from './saveScreenshots';
 /** Each test starts on unchanged demo data. */
 export const test = previewTest.extend<{ members: DemoMembers }, { demoApi: DemoApi }>({
     demoApi: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
         async ({}, runTests) => {
             const demoApi = await startDemoApi();
             await runTests(demoApi);
