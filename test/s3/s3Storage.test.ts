@@ -8,16 +8,16 @@ import { createJpeg } from '../support/mediaFixtures';
 import { fetchMedia, sendUpload } from '../support/mediaRequests';
 import { defineStorageSuite } from '../support/storageSuite';
 
-const { S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY } = process.env;
-if (!S3_ENDPOINT) throw new Error('S3_ENDPOINT is required: the URL of an S3-compatible store');
+const endpoint = process.env.S3_ENDPOINT;
+if (!endpoint) throw new Error('S3_ENDPOINT is required: the URL of an S3-compatible store');
 
 // A store without access control accepts any credentials.
 const options = {
-    endpoint: S3_ENDPOINT,
-    region: S3_REGION || 'us-east-1',
+    endpoint,
+    region: process.env.S3_REGION || 'us-east-1',
     bucket: `pinfolk-test-${randomUUID()}`,
-    accessKeyId: S3_ACCESS_KEY_ID || 'anonymous',
-    secretAccessKey: S3_SECRET_ACCESS_KEY || 'anonymous',
+    accessKeyId: process.env.S3_ACCESS_KEY_ID || 'anonymous',
+    secretAccessKey: process.env.S3_SECRET_ACCESS_KEY || 'anonymous',
 };
 const mediaStorage = createS3Storage(options);
 const client = createS3Client(options);

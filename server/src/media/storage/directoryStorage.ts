@@ -23,8 +23,10 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
         async readObject(name, range) {
             const file = await open(getObjectPath(name)).catch(ignoreMissingFile);
             if (!file) return null;
-            const byteLength = range ? range.end - range.start + 1 : (await file.stat()).size;
-            return { body: file.createReadStream(range), byteLength };
+            const { start, end } = range ?? { start: 0, end: (await file.stat()).size - 1 };
+            // With `end`, the stream needs no further read to detect the end of the file.
+            const body = file.createReadStream({ start, end: Math.max(end, 0) });
+            return { body, byteLength: end - start + 1 };
         },
 
         async getByteLength(name) {
