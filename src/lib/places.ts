@@ -6,7 +6,7 @@ import {
 } from '@pinfolk/contract';
 
 /** Omits empty and repeated names: `Lisbon, Portugal`, not `Lisbon, Lisbon, Portugal`. */
-export function joinPlaceNames(names: (string | undefined)[]): string {
+function joinPlaceNames(names: (string | undefined)[]): string {
     return [...new Set(names.filter(Boolean))].join(', ');
 }
 

@@ -113,6 +113,14 @@ describe('"City only"', () => {
         });
     });
 
+    test('is not discarded by Back without a confirmation', async () => {
+        const { device } = await selectCityOnly({ isMapAvailable: true });
+
+        await pressButton('Back');
+
+        await waitFor(() => expect(device.dialogs.confirm).toHaveBeenCalledTimes(1));
+    });
+
     test('is not undone by a late report from the map', async () => {
         const { device, member } = await selectCityOnly({ isMapAvailable: true });
 

@@ -18,6 +18,8 @@ import {
 import { applyScreenOffset } from '@/lib/map/projection';
 
 const PIN_HEIGHT = 44;
+/** Between the tip of the pin and the dot that marks the center of the map. */
+const PIN_GAP = 5;
 const STEP_POINTS = 40;
 const ZOOM_STEPS = [
     { icon: 'remove', accessibilityLabel: 'Zoom out', delta: -1 },
@@ -82,8 +84,8 @@ export function PinMap(props: PinMapProps): ReactElement {
                 {isCityOnly && (
                     <View style={tw`absolute size-36 rounded-full bg-primary opacity-20`} />
                 )}
-                <View style={tw`absolute h-1.5 w-3 rounded-full bg-label opacity-30`} />
-                <View style={{ marginBottom: PIN_HEIGHT }}>
+                <View style={tw`absolute size-1.5 rounded-full bg-label`} />
+                <View style={{ marginBottom: PIN_HEIGHT + 2 * PIN_GAP }}>
                     <Logo size={PIN_HEIGHT} />
                 </View>
             </View>

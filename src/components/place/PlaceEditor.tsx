@@ -1,5 +1,5 @@
 import type { PlaceInput } from '@pinfolk/contract';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { cacheGeocodedPlace } from '@/api/places';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { PinMap } from './PinMap';
 import { PrecisionOptions } from './PrecisionOptions';
 import { usePlaceForm } from './usePlaceForm';
@@ -25,15 +26,22 @@ export function PlaceEditor({ initialPlace, onSubmit }: PlaceEditorProps): React
     const { device, placeHistory, queryClient } = useServices();
     const form = usePlaceForm(initialPlace);
     const cityName = form.geocoded?.cityName;
+    const [isSubmitted, setIsSubmitted] = useState(false);
+    useDiscardGuard(form.hasChanges && !isSubmitted);
 
-    function submitPlace(): void {
+    const submitPlace = useEffectEvent(() => {
         if (form.geocoded) {
             const geocodedPlace = { ...form.geocoded, ...form.place };
             cacheGeocodedPlace(queryClient, geocodedPlace);
             if (geocodedPlace.name !== '') void placeHistory.addPlace(geocodedPlace);
         }
         onSubmit(form.place);
-    }
+    });
+
+    // An effect, so that the guard is off when `onSubmit` leaves the screen.
+    useEffect(() => {
+        if (isSubmitted) submitPlace();
+    }, [isSubmitted]);
 
     return (
         <Screen>
@@ -68,7 +76,7 @@ export function PlaceEditor({ initialPlace, onSubmit }: PlaceEditorProps): React
                 <Button
                     label="Use this place"
                     isDisabled={form.nameError !== undefined}
-                    onPress={submitPlace}
+                    onPress={() => setIsSubmitted(true)}
                 />
             </Footer>
         </Screen>

@@ -9,7 +9,7 @@ import {
 import { useState } from 'react';
 import { useReverseGeocodeQuery } from '@/api/places';
 import { describeNameError } from '@/lib/nameValidation';
-import { hasCustomName, isAtCityCenter } from '@/lib/places';
+import { areCoordinatesEqual, hasCustomName, isAtCityCenter } from '@/lib/places';
 
 export interface PlaceForm {
     /** What the post will carry. */
@@ -22,6 +22,7 @@ export interface PlaceForm {
     /** Empty for a place that is named after its city. */
     customName: string;
     nameError: string | undefined;
+    hasChanges: boolean;
     isCityOnly: boolean;
     /** True once the member has chosen "City only", which no movement of the map may undo. */
     isPinLocked: boolean;
@@ -58,6 +59,7 @@ export function usePlaceForm(initialPlace: PlaceInput): PlaceForm {
             ? undefined
             : (describeNameError(customName, MAX_PLACE_NAME_LENGTH) ??
               "This name has a character that can't be used."),
+        hasChanges: customName !== initialName || !areCoordinatesEqual(coordinates, initialPlace),
         isCityOnly,
         isPinLocked: isCityOnlySelected === true,
         setCustomName,
