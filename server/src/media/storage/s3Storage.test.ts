@@ -5,6 +5,7 @@ afterEach(() => vi.unstubAllEnvs());
 
 // Sends no request. The tests against a real store are in test/s3.
 test('ignores the AWS settings of the environment', async () => {
+    vi.stubEnv('AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED', 'true');
     vi.stubEnv('AWS_EC2_METADATA_DISABLED', 'true');
     vi.stubEnv('AWS_ACCESS_KEY_ID', 'environment-id');
     vi.stubEnv('AWS_SECRET_ACCESS_KEY', 'environment-secret');
