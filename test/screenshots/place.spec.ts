@@ -99,6 +99,9 @@ test('location denied', async ({ phone }) => {
     await phone.updateSettings({ permissions: { location: 'denied' } });
     await selectOption(phone, 'Current location');
     await saveState(phone, 'field-denied', 'Location access is off');
+    await phone.setDisplay('small');
+    await phone.page.getByText('You can choose a place instead.').scrollIntoViewIfNeeded();
+    await saveScreenshots(phone, 'field-denied-scrolled', { displays: ['small'] });
 
     await selectOption(phone, 'Choose place');
     await saveState(phone, 'search-location-denied', 'Where was this?');
