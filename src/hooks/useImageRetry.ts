@@ -8,18 +8,25 @@ interface ImageRetry {
     reportFailure(): void;
 }
 
-export function useImageRetry(): ImageRetry {
+/** With `retryDelayMs`, it also retries a failure that no reconnection follows. */
+export function useImageRetry(retryDelayMs?: number): ImageRetry {
     const { connectivityStore } = useServices();
     const [retryCount, setRetryCount] = useState(0);
     const [hasFailed, setHasFailed] = useState(false);
 
     useEffect(() => {
         if (!hasFailed) return;
-        return subscribeToReconnect(connectivityStore, () => {
+        function retryImage(): void {
             setHasFailed(false);
             setRetryCount((count) => count + 1);
-        });
-    }, [connectivityStore, hasFailed]);
+        }
+        const unsubscribe = subscribeToReconnect(connectivityStore, retryImage);
+        const timer = retryDelayMs === undefined ? undefined : setTimeout(retryImage, retryDelayMs);
+        return () => {
+            unsubscribe();
+            clearTimeout(timer);
+        };
+    }, [connectivityStore, hasFailed, retryDelayMs]);
 
     return { retryCount, reportFailure: () => setHasFailed(true) };
 }

@@ -64,6 +64,20 @@ test("pulling to refresh scrolls to a friend's new post", async () => {
     await waitFor(expectScrollToTop);
 });
 
+test('a failed next page offers Retry on the card after the last post', async () => {
+    const { author, friend } = await createFriends(testApi);
+    for (let index = 0; index < 21; index++) await createPost(author, { caption: `Post ${index}` });
+    const { device } = await renderApp({ member: friend });
+    await screen.findByText('Post 20');
+    const body = { error: { code: 'internal_error', message: 'stubbed failure' } };
+    device.network.stubResponses('GET /feed?cursor', { status: 500, body }, { count: 1 });
+    await scrollToCard(20);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Post 0')).toBeOnTheScreen();
+});
+
 test('shows the end card after the last post', async () => {
     await renderLongFeed(2);
 

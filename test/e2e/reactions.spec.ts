@@ -1,6 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import type { Phone } from '../playwright/phone';
 import { createFriends, createFriendship, createMember, createPost } from '../support/factories';
 import { expect, test } from './fixtures';
+
+async function closeSheet(phone: Phone) {
+    await phone.pressButton('Close');
+    await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+}
 
 async function likeAndComment(phone: Phone, text: string) {
     await phone.pressButton('Like, 0 likes');
@@ -8,9 +14,10 @@ async function likeAndComment(phone: Phone, text: string) {
     await phone.page.getByRole('textbox', { name: 'Comment' }).fill(text);
     await phone.pressButton('Send comment');
     await expect(phone.page.getByRole('heading', { name: '1 comment' })).toBeVisible();
+    await closeSheet(phone);
 }
 
-/** Restarts the app, and returns the text of the post's likes sheet and comments sheet. */
+/** Returns the text of the post's likes sheet and comments sheet. */
 async function readReactions(phone: Phone) {
     const { page } = phone;
     async function readSheet(title: RegExp) {
@@ -20,11 +27,10 @@ async function readReactions(phone: Phone) {
         await expect(sheet).toBeVisible();
         await expect(sheet.getByRole('progressbar')).toBeHidden();
         const text = await sheet.innerText();
-        await phone.pressButton('Close');
+        await closeSheet(phone);
         return text;
     }
 
-    await page.reload();
     await phone.pressButton(/^\d+ comments?$/);
     const comments = await readSheet(/comment/i);
     await phone.pressButton('More');
@@ -39,12 +45,16 @@ test('two friends of the author who are strangers see nothing of each other', as
     const { author: ana, friend: ben } = await createFriends(api);
     const cleo = await createMember(api, 'Cleo');
     await createFriendship(ana, cleo);
-    await createPost(ana);
-    const benPhone = await openApp({ member: ben });
-    await likeAndComment(benPhone, 'What a view');
+    const post = await createPost(ana);
+    await ben.request('PUT', `/posts/${post.id}/like`);
+    await ben.request('POST', `/posts/${post.id}/comments`, {
+        id: randomUUID(),
+        text: 'What a view',
+    });
     const cleoPhone = await openApp({ member: cleo });
     await likeAndComment(cleoPhone, 'Take me along');
 
+    const benPhone = await openApp({ member: ben });
     const benReactions = await readReactions(benPhone);
     const cleoReactions = await readReactions(cleoPhone);
     const anaReactions = await readReactions(await openApp({ member: ana }));

@@ -3,6 +3,9 @@ import type { SettingsUpdate } from '../../dev/preview/settings';
 import { DISPLAYS, type DisplayName } from './displays';
 import { createNetwork } from './network';
 
+/** The app learns of new safe-area insets through a CSS transition. */
+const INSET_DELAY_MS = 750;
+
 type GallerySelection = Parameters<FileChooser['setFiles']>[0];
 
 /** Wraps a page that shows the preview with the actions of a phone and its owner. */
@@ -21,8 +24,10 @@ export async function createPhone(page: Page, apiUrl: string) {
         async setDisplay(name: DisplayName) {
             displayName = name;
             const { insets, ...size } = DISPLAYS[name];
-            await page.setViewportSize(size);
             await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+            // An open sheet applies the insets that it has when the window is resized.
+            if (await page.getByRole('dialog').count()) await page.waitForTimeout(INSET_DELAY_MS);
+            await page.setViewportSize(size);
         },
 
         updateSettings(update: SettingsUpdate) {

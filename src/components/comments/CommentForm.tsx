@@ -18,6 +18,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { useServices } from '@/contexts/ServicesContext';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useUserId } from '@/hooks/useUserId';
@@ -58,7 +59,7 @@ export function CommentForm({ post, onSent }: { post: Post; onSent(): void }): R
                 <Text
                     variant="metadata"
                     color="label-secondary"
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     style={tw`flex-1`}>
                     {describeCommentAudience(post, userId)}
                 </Text>

@@ -35,7 +35,7 @@ export function FeedCaption(props: FeedCaptionProps): ReactElement {
                 onContentSizeChange={(_width, height) =>
                     height > collapsedHeight && setIsLong(true)
                 }
-                style={{ maxHeight: isExpanded ? props.maxHeight : collapsedHeight }}>
+                style={{ maxHeight: isLong ? props.maxHeight : collapsedHeight }}>
                 <Pressable accessible={false} disabled={!isLong} onPress={onToggle}>
                     <Text
                         variant="caption"

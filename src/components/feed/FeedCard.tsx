@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { FEED_SCRIMS } from '@/constants/colors';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useRelativeTime } from '@/hooks/useRelativeTime';
 import type { Size } from '@/lib/mediaEdits';
@@ -56,7 +57,7 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
             />
             <LinearGradient
                 {...FEED_SCRIMS.bottom}
-                style={tw`pointer-events-none absolute inset-x-0 bottom-0 h-85`}
+                style={tw`pointer-events-none absolute inset-x-0 bottom-0 h-85 max-h-[58%]`}
             />
             {isExpanded && (
                 <Pressable
@@ -92,11 +93,14 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
                     <Text
                         variant="header"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.5}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                         style={tw`shrink`}>
                         {post.author.displayName}
                     </Text>
-                    <Text variant="caption" maxFontSizeMultiplier={1.3} style={tw`shrink-0`}>
+                    <Text
+                        variant="caption"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        style={tw`shrink-0`}>
                         · {relativeTime}
                     </Text>
                 </View>

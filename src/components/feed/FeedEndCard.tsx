@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PostListQuery } from '@/api/postLists';
+import { NEW_POST_ACTION } from '@/components/post/newPostAction';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -28,11 +28,7 @@ export function FeedEndCard({ query, onScrollToTop }: FeedEndCardProps): ReactEl
                         icon="checkmark-done"
                         title="You're all caught up"
                         message="That's everything your friends have shared."
-                        action={{
-                            label: 'Share a moment',
-                            icon: 'camera-outline',
-                            onPress: () => router.navigate('/camera'),
-                        }}
+                        action={NEW_POST_ACTION}
                         isInline
                     />
                     <Button

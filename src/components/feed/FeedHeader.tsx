@@ -11,6 +11,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { FEED_SCRIMS } from '@/constants/colors';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export const FEED_HEADER_HEIGHT = 52;
@@ -47,7 +48,7 @@ export function FeedHeader({ isOverlaid, children }: FeedHeaderProps): ReactElem
                 <Text
                     role="heading"
                     variant="title"
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     style={tw`ml-1.5 flex-1 text-[21px]`}>
                     Pinfolk
                 </Text>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { clamp } from '@/lib/clamp';
 import { formatDuration } from '@/lib/format';
@@ -88,7 +89,7 @@ export function SeekBar({ playback }: { playback: TrimmedPlayback }): ReactEleme
             <Text
                 aria-hidden
                 variant="metadata"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={tw`tabular-nums`}>
                 {elapsedText} / {formatDuration(lengthMs)}
             </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** `column` is the Feed's layout, with the count under the icon. */
@@ -34,7 +35,7 @@ export function CountButton(props: CountButtonProps): ReactElement {
                 <Text
                     variant={isColumn ? 'badge' : 'caption'}
                     weight="semibold"
-                    maxFontSizeMultiplier={1.3}>
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                     {props.count}
                 </Text>
             )}

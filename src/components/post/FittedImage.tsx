@@ -1,5 +1,5 @@
 import type { MediaItem, MediaSize } from '@pinfolk/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { MediaImage } from '@/components/ui/MediaImage';
@@ -9,7 +9,7 @@ import { fitSize } from '@/lib/cropGeometry';
 import type { Size } from '@/lib/mediaEdits';
 import { getImageKey, selectMediaSize } from '@/lib/postMedia';
 
-const RETRY_INTERVAL_MS = 4_000;
+const RETRY_DELAY_MS = 4_000;
 
 interface FittedImageProps {
     item: MediaItem;
@@ -21,26 +21,19 @@ interface FittedImageProps {
 /** A whole photo or poster, centered in `bounds`. After a failed download it keeps retrying. */
 export function FittedImage({ item, bounds, overlaySize }: FittedImageProps): ReactElement {
     const { tw } = useTheme();
-    const [attemptCount, setAttemptCount] = useState(0);
-    const [failedAttempt, setFailedAttempt] = useState<number | null>(null);
+    const [hasFailed, setHasFailed] = useState(false);
     const displaySize = fitSize(item, bounds);
     const mediaKey = getImageKey(item);
-
-    useEffect(() => {
-        if (failedAttempt === null) return;
-        const timer = setTimeout(() => setAttemptCount(failedAttempt + 1), RETRY_INTERVAL_MS);
-        return () => clearTimeout(timer);
-    }, [failedAttempt]);
 
     return (
         <View style={tw`pointer-events-none absolute inset-0 items-center justify-center`}>
             <MediaImage
-                key={attemptCount}
                 mediaKey={mediaKey}
                 size={selectMediaSize(displaySize, PixelRatio.get())}
                 thumbhash={item.thumbhash}
-                onLoad={failedAttempt === null ? undefined : () => setFailedAttempt(null)}
-                onError={() => setFailedAttempt(attemptCount)}
+                retryDelayMs={RETRY_DELAY_MS}
+                onLoad={() => setHasFailed(false)}
+                onError={() => setHasFailed(true)}
                 style={displaySize}
             />
             {overlaySize && (
@@ -51,7 +44,7 @@ export function FittedImage({ item, bounds, overlaySize }: FittedImageProps): Re
                     style={[tw`absolute`, displaySize]}
                 />
             )}
-            {failedAttempt !== null && item.type === 'photo' && (
+            {hasFailed && item.type === 'photo' && (
                 <View
                     style={tw`absolute flex-row items-center gap-1.5 rounded-full bg-scrim px-3 py-1.5`}>
                     <Icon name="cloud-offline-outline" size={16} color="white" />

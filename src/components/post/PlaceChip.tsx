@@ -10,8 +10,14 @@ import { formatPostPlace } from '@/lib/postText';
 import { buildCityHref, buildMapHref } from '@/lib/routes';
 import { navigateToTab } from '@/services/navigation';
 
+interface PlaceChipProps {
+    post: Post;
+    maxLineCount?: number;
+}
+
 /** Opens the City Thread, or the Map for a place that is in no city. */
-export function PlaceChip({ post: { id, place } }: { post: Post }): ReactElement | null {
+export function PlaceChip({ post, maxLineCount = 1 }: PlaceChipProps): ReactElement | null {
+    const { id, place } = post;
     const { tw } = useTheme();
     if (!place) return null;
     const { cityKey } = place;
@@ -23,11 +29,15 @@ export function PlaceChip({ post: { id, place } }: { post: Post }): ReactElement
             onPress={() =>
                 cityKey ? router.push(buildCityHref(cityKey)) : navigateToTab(buildMapHref(id))
             }
-            style={tw`min-h-11 max-w-full justify-center self-start`}>
+            style={tw`min-h-11 max-w-full justify-center self-start py-1.5`}>
             <View
-                style={tw`flex-row items-center gap-1.5 rounded-full border border-translucent bg-scrim-light py-1.5 pr-3 pl-2.5`}>
+                style={tw`flex-row items-center gap-1.5 rounded-2xl border border-translucent bg-scrim-light py-1.5 pr-3 pl-2.5`}>
                 <Icon name="location-sharp" size={14} color="primary" />
-                <Text variant="metadata" weight="semibold" numberOfLines={1} style={tw`shrink`}>
+                <Text
+                    variant="metadata"
+                    weight="semibold"
+                    numberOfLines={maxLineCount}
+                    style={tw`shrink`}>
                     {formatPostPlace(place)}
                 </Text>
             </View>

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useOpenMember } from '@/hooks/useOpenMember';
 import { formatDate } from '@/lib/format';
@@ -32,10 +33,16 @@ export function DetailHeader({ post }: { post: Post }): ReactElement {
                 style={tw`min-h-14 flex-1 flex-row items-center gap-2.5`}>
                 <Avatar user={author} size={38} />
                 <View style={tw`flex-1`}>
-                    <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                    <Text
+                        weight="semibold"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                         {author.displayName}
                     </Text>
-                    <Text variant="metadata" color="label-secondary" maxFontSizeMultiplier={1.3}>
+                    <Text
+                        variant="metadata"
+                        color="label-secondary"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                         {formatDate(createdAt)} · {format(createdAt, 'HH:mm')}
                     </Text>
                 </View>

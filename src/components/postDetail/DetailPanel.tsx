@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { AudienceRow } from './AudienceRow';
 
-const MAX_TEXT_HEIGHT_RATIO = 0.27;
+const MAX_TEXT_HEIGHT_RATIO = 0.23;
 
 interface DetailPanelProps {
     post: Post;
@@ -35,8 +35,8 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
                 alwaysBounceVertical={false}
                 indicatorStyle="white"
                 style={{ maxHeight: height * MAX_TEXT_HEIGHT_RATIO }}
-                contentContainerStyle={tw`px-5 pt-1.5`}>
-                <PlaceChip post={post} />
+                contentContainerStyle={tw`px-5 py-1.5`}>
+                <PlaceChip post={post} maxLineCount={4} />
                 {post.caption !== '' && (
                     <Text selectable variant="caption" style={tw`pt-1 pb-2`}>
                         {post.caption}
@@ -44,7 +44,7 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
                 )}
             </ScrollView>
             <AudienceRow post={post} />
-            <View style={tw`hairline-t mt-1 flex-row items-center border-separator px-3 py-1`}>
+            <View style={tw`hairline-t flex-row items-center border-separator px-3 py-1`}>
                 <LikeButton post={post} layout="row" />
                 <CommentsButton post={post} layout="row" />
                 <ShowOnMapButton post={post} />

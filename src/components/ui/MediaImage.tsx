@@ -10,13 +10,14 @@ interface MediaImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
     mediaKey: string;
     size: MediaSize;
     thumbhash?: string | null;
+    retryDelayMs?: number;
 }
 
 /** A photo from the server, over its thumbhash. It crops unless `contentFit` says otherwise. */
 export function MediaImage(props: MediaImageProps): ReactElement {
-    const { mediaKey, size, thumbhash, onError, ...imageProps } = props;
+    const { mediaKey, size, thumbhash, retryDelayMs, onError, ...imageProps } = props;
     const { api } = useServices();
-    const { retryCount, reportFailure } = useImageRetry();
+    const { retryCount, reportFailure } = useImageRetry(retryDelayMs);
     const source = useMemo(() => api.getMediaSource(mediaKey, size), [api, mediaKey, size]);
 
     return (
