@@ -21,16 +21,8 @@ export function useFriendsQuery(): UseQueryResult<Friend[]> {
     return useQuery({
         ...PERSISTED_QUERY_OPTIONS,
         queryKey: FRIENDS_QUERY_KEY,
-        queryFn: async ({ signal }) => {
-            const { friends } = await api.request('GET', '/friends', {
-                schema: friendListSchema,
-                signal,
-            });
-            const collator = new Intl.Collator();
-            return friends.sort((first, second) =>
-                collator.compare(first.displayName, second.displayName),
-            );
-        },
+        queryFn: async ({ signal }) =>
+            (await api.request('GET', '/friends', { schema: friendListSchema, signal })).friends,
     });
 }
 

@@ -22,6 +22,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     media_too_large: 'This item is too large. The limit is 200 MB, or 100 megapixels.',
     media_type_unsupported: "This kind of file can't be shared.",
     rate_limited: 'Too many tries. Please wait a while and try again.',
+    range_invalid: GENERIC_MESSAGE,
     internal_error: GENERIC_MESSAGE,
     mail_unavailable: "We couldn't send the e-mail. Please try again.",
     storage_unavailable: UNAVAILABLE_MESSAGE,

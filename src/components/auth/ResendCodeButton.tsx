@@ -33,7 +33,7 @@ export function ResendCodeButton({ email, onCodeSent }: ResendCodeButtonProps): 
         requestCode.mutate(email, {
             onSuccess: () => {
                 setRemainingMs(RESEND_DELAY_MS);
-                showToast({ message: 'We sent a new code.', tone: 'success' });
+                showToast({ message: 'We sent a new code.', tone: 'success', isOverHeader: true });
                 onCodeSent();
             },
             onError: (error) => showToast({ message: describeError(error), tone: 'error' }),
