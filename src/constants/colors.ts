@@ -85,8 +85,8 @@ export const CAMERA_SCRIM = {
 
 /** Behind the status bar and the title on the cover of a City Thread. */
 export const COVER_SCRIM = {
-    colors: ['#00000080', '#00000014', '#00000080', '#000000B8'],
-    locations: [0, 0.38, 0.68, 1],
+    colors: ['#00000080', '#00000033', '#00000080', '#000000B8'],
+    locations: [0, 0.32, 0.62, 1],
 } as const;
 
 export const ILLUSTRATION_GRADIENTS = {

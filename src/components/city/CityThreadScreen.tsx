@@ -45,7 +45,7 @@ export function CityThreadScreen({ cityKey }: { cityKey: string }): ReactElement
                 keyExtractor={(post) => post.id}
                 renderItem={renderPost}
                 // At the top, a refresh must reveal the new posts instead of keeping the position.
-                maintainVisibleContentPosition={{ disabled: isCoverVisible }}
+                maintainVisibleContentPosition={{ autoscrollToTopThreshold: collapseOffset }}
                 progressViewOffset={insets.top}
                 contentContainerStyle={{ paddingBottom }}
                 onScroll={({ nativeEvent }) =>

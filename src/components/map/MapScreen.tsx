@@ -65,7 +65,7 @@ export function MapScreen(): ReactElement {
                         onSelect={setGroupId}
                     />
                 )}
-                <OfflineBanner style={tw`elevated mt-1 self-center rounded-full px-3.5`} />
+                <OfflineBanner style={tw`elevated mt-1 self-center rounded-full bg-sheet px-3.5`} />
             </Overlay>
         </Screen>
     );
