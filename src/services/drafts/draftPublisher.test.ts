@@ -109,6 +109,16 @@ test('does not restore a post that was deleted after its response was lost', asy
     expect(await app.waitForPosts()).toEqual([]);
 });
 
+test('keeps a draft whose first attempt is answered with 404', async () => {
+    const app = await startServices();
+    app.device.network.stubResponses('POST /posts', createErrorResponse(404, 'not_found'));
+
+    await shareDraft(app);
+
+    await app.waitForStatuses(['rejected']);
+    expect(app.device.files.listDocumentFiles()).toContain(app.getDrafts()[0].items[0].source.path);
+});
+
 test('creates no post until the last item is stored', async () => {
     const app = await startServices();
     app.device.network.dropRequests('POST /media', { skipCount: 1 });

@@ -67,8 +67,9 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
             const options = { draftId, signal, onProgress: reportProgress };
             dependencies.onPublished(await publishDraft({ ...dependencies, ...options }));
         } catch (error) {
-            // A 404 means that an earlier attempt created the post, and its author has deleted it.
-            if (!hasErrorCode(error, 'not_found')) {
+            // An earlier attempt can have created a post that its author has since deleted.
+            const isPostDeleted = draft.isPublishAttempted && hasErrorCode(error, 'not_found');
+            if (!isPostDeleted) {
                 if (signal.aborted || (await detectOutage())) return;
                 const { items } = findDraft(draftStore.getState(), draftId) ?? draft;
                 return dispatchEvent(createFailureEvent(error, items), draftId);
