@@ -25,10 +25,10 @@ test('photo mode', async ({ openApp, members }) => {
 
 test('photo in progress', async ({ openApp, members }) => {
     const phone = await openApp({ member: members.elena, path: '/camera' });
-    // The preview's camera fetches its photo, and this request never completes.
-    await phone.page.route('**/*casa-mila*', (route, request) =>
-        request.resourceType() === 'fetch' ? undefined : route.fallback(),
-    );
+    // The preview's camera decodes each photo that it takes, so the capture never ends.
+    await phone.page.evaluate(() => {
+        window.createImageBitmap = () => new Promise(() => {});
+    });
     await phone.pressButton('Take photo');
     await expect(phone.page.getByLabel('Adding')).toBeVisible();
     await saveScreenshots(phone, 'taking-photo', { displays: ['large'] });

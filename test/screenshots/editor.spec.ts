@@ -61,13 +61,13 @@ test('video', async ({ openEditor }) => {
     await expect(phone.page.getByTestId('filmstrip-viewport').locator('img')).toHaveCount(8);
     await saveScreenshots(phone, 'video');
 
+    await phone.pressButton('Play');
+    await saveScreenshots(phone, 'video-playing', { displays: ['large'] });
+
     await dragTrimHandle(phone, 'start', 1 / 6);
     await dragTrimHandle(phone, 'end', -1 / 4);
     await phone.page.getByRole('slider').click();
     await saveScreenshots(phone, 'video-trimmed');
-
-    await phone.pressButton('Play');
-    await saveScreenshots(phone, 'video-playing', { displays: ['large'] });
 
     await phone.page.locator('video').dispatchEvent('error');
     await expect(phone.page.getByText("Couldn't play this video")).toBeVisible();
