@@ -15,7 +15,7 @@ export function fetchMedia(api: RunningApi, { token }: Account, key: string, hea
 }
 
 /** Opens a chunked upload, whose bytes the test sends at its own pace. */
-export function startUpload(api: RunningApi, { token }: Account, headers = {}) {
+export function startUpload(api: RunningApi, { token }: Pick<Account, 'token'>, headers = {}) {
     const request = createRequest(`${api.url}/media`, {
         method: 'POST',
         headers: {

@@ -45,6 +45,7 @@ export async function startServerProcess(
 
     return {
         url,
+        pid: child.pid!,
         logLines,
         /** Resolves with the exit code. */
         stop(signal: NodeJS.Signals = 'SIGTERM') {

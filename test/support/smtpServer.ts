@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
@@ -17,7 +18,7 @@ export async function startSmtpServer(port = 0) {
     await once(smtp.listen(port, '127.0.0.1'), 'listening');
 
     return {
-        url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+        url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
         messages,
         readSignInCode(email: string) {
             const message = messages.findLast(({ recipients }) => recipients.includes(email));

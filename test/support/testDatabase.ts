@@ -22,6 +22,12 @@ export function runServerSql(text: string) {
     return runSql(SERVER_URL, text);
 }
 
+export function getDatabaseUrl(name: string) {
+    const url = new URL(SERVER_URL);
+    url.pathname = name;
+    return url.href;
+}
+
 export function createUniqueIdentifier() {
     return `pinfolk_test_${randomBytes(6).toString('hex')}`;
 }
@@ -30,12 +36,11 @@ export function createUniqueIdentifier() {
 export async function createTestDatabase(templateName = 'template0') {
     const name = createUniqueIdentifier();
     await runServerSql(`create database ${name} template ${templateName} encoding 'UTF8'`);
-    const url = new URL(SERVER_URL);
-    url.pathname = name;
+    const url = getDatabaseUrl(name);
     return {
         name,
-        url: url.href,
-        query: (text: string, values?: unknown[]) => runSql(url.href, text, values),
+        url,
+        query: (text: string, values?: unknown[]) => runSql(url, text, values),
         async drop() {
             await runServerSql(`drop database ${name} with (force)`);
         },

@@ -7,21 +7,22 @@ import type { MediaStorage } from './mediaStorage';
 
 const SUBDIRECTORY_NAME_LENGTH = 2;
 
-/** Objects are spread over subdirectories by name prefix, and only the server's user can read them. */
-export function createDirectoryStorage(rootDirectory: string): MediaStorage {
-    function getObjectPath(name: string): string {
-        return join(rootDirectory, name.slice(0, SUBDIRECTORY_NAME_LENGTH), name);
-    }
+/** Objects are spread over subdirectories by name prefix. */
+export function getObjectPath(rootDirectory: string, name: string): string {
+    return join(rootDirectory, name.slice(0, SUBDIRECTORY_NAME_LENGTH), name);
+}
 
+/** Only the server's user can read the objects. */
+export function createDirectoryStorage(rootDirectory: string): MediaStorage {
     return {
         async writeObject(name, { body }) {
-            const path = getObjectPath(name);
+            const path = getObjectPath(rootDirectory, name);
             await mkdir(dirname(path), { recursive: true, mode: 0o700 });
             await pipeline(body, createWriteStream(path, { mode: 0o600, flush: true }));
         },
 
         async readObject(name, range) {
-            const file = await open(getObjectPath(name)).catch(ignoreMissingFile);
+            const file = await open(getObjectPath(rootDirectory, name)).catch(ignoreMissingFile);
             if (!file) return null;
             const { start, end } = range ?? { start: 0, end: (await file.stat()).size - 1 };
             // With `end`, the stream needs no further read to detect the end of the file.
@@ -30,12 +31,12 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
         },
 
         async getByteLength(name) {
-            const stats = await stat(getObjectPath(name)).catch(ignoreMissingFile);
+            const stats = await stat(getObjectPath(rootDirectory, name)).catch(ignoreMissingFile);
             return stats?.size ?? null;
         },
 
         async deleteObject(name) {
-            await rm(getObjectPath(name), { force: true });
+            await rm(getObjectPath(rootDirectory, name), { force: true });
         },
     };
 }
