@@ -10,7 +10,7 @@ import { FRIENDS_QUERY_KEY } from './friends';
 import { createOptimisticUpdate } from './optimisticUpdate';
 import { INLINE_ERROR_OPTIONS, PERSISTED_QUERY_OPTIONS } from './queryClient';
 
-export const GROUPS_QUERY_KEY = ['groups'] as const;
+const GROUPS_QUERY_KEY = ['groups'] as const;
 
 export function useGroupsQuery(): UseQueryResult<Group[]> {
     const { api } = useServices();

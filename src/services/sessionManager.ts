@@ -3,7 +3,7 @@ import { deleteSession, loadSession, saveSession } from '@/stores/sessionStorage
 import type { Session, SessionStore } from '@/stores/sessionStore';
 
 /** `rejected`: the server answered 401. Unlike `signOut`, it keeps the member's unsent work. */
-export type SessionEndReason = 'signOut' | 'rejected';
+type SessionEndReason = 'signOut' | 'rejected';
 
 /** Data on the device that belongs to one account. */
 export interface AccountResource {

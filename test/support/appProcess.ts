@@ -1,21 +1,28 @@
 import type { DeviceServices } from '@/device/deviceServices';
 
 const { setTimeout: scheduleTimeout } = globalThis;
+const timers: ReturnType<typeof setTimeout>[] = [];
+
+// React and Reanimated outlive a process, and schedule their work with a delay of 0.
+globalThis.setTimeout = ((callback: () => void, delayMs = 0, ...parameters: []) => {
+    const timer = scheduleTimeout(callback, delayMs, ...parameters);
+    if (delayMs > 0) timers.push(timer);
+    return timer;
+}) as typeof setTimeout;
+
+function clearTimers() {
+    timers.splice(0).forEach((timer) => clearTimeout(timer));
+}
+
+// A promise chain can set a timeout after the last termination, which would keep Jest running.
+afterAll(clearTimers);
 
 /**
  * Simulates one process of the app on `device`. Unmounting alone would leave the services
  * running, and they would write to the storage of the next launch or the next test.
  */
 export function startAppProcess(device: DeviceServices) {
-    const timers: ReturnType<typeof setTimeout>[] = [];
     let isTerminated = false;
-
-    // React and Reanimated outlive the process, and schedule their work with a delay of 0.
-    globalThis.setTimeout = ((callback: () => void, delayMs = 0, ...parameters: []) => {
-        const timer = scheduleTimeout(callback, delayMs, ...parameters);
-        if (delayMs > 0) timers.push(timer);
-        return timer;
-    }) as typeof setTimeout;
 
     function blockIfTerminated() {
         return isTerminated ? new Promise<never>(() => {}) : undefined;
@@ -46,8 +53,7 @@ export function startAppProcess(device: DeviceServices) {
         /** Cancels the timeouts. Requests and file operations never settle from now on. */
         terminate() {
             isTerminated = true;
-            timers.forEach((timer) => clearTimeout(timer));
-            globalThis.setTimeout = scheduleTimeout;
+            clearTimers();
         },
     };
 }

@@ -1,6 +1,6 @@
 import type { Post } from '@pinfolk/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../fakes/device/fakeDevice';
 import { selectPage } from './postFixtures';
 import { setAppState } from './systemEvents';

@@ -58,7 +58,7 @@ export function AudienceSheet(props: AudienceInputProps & { onClose(): void }): 
     const { value, onChange, onClose } = props;
     const allFriends = useAudience(ALL_FRIENDS);
     const { viewers } = useAudience(value);
-    const viewerSummary = viewers?.length ? formatPeopleCount(viewers.length) : 'Only you';
+    const doneLabel = viewers?.length ? `Done · ${formatPeopleCount(viewers.length)}` : 'Done';
 
     function createGroup(): void {
         onClose();
@@ -69,9 +69,7 @@ export function AudienceSheet(props: AudienceInputProps & { onClose(): void }): 
         <Sheet
             title="Who can see this?"
             onClose={onClose}
-            footer={
-                <Button label={viewers ? `Done · ${viewerSummary}` : 'Done'} onPress={onClose} />
-            }>
+            footer={<Button label={doneLabel} onPress={onClose} />}>
             <ListRow
                 leading={<IconTile icon="people-outline" />}
                 title={allFriends.title}
