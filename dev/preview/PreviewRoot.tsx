@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { App } from '@/App';
 import { createPreviewDeviceServices } from './device/deviceServices';
-import { FontScaleStyle } from './system/FontScaleStyle';
 import { PhoneFrame } from './system/PhoneFrame';
 import './system/page.css';
 
@@ -12,10 +11,5 @@ export function PreviewRoot(): ReactElement {
     const [deviceServices] = useState(createPreviewDeviceServices);
 
     if (isDesktopWindow) return <PhoneFrame />;
-    return (
-        <>
-            <FontScaleStyle />
-            <App deviceServices={deviceServices} />
-        </>
-    );
+    return <App deviceServices={deviceServices} />;
 }

@@ -9,12 +9,14 @@ import { loadCameraMedia } from './device/cameraMedia';
 import { loadDocumentFiles } from './device/files';
 import { secureStorage } from './device/secureStorage';
 import { PreviewRoot } from './PreviewRoot';
-import { updateSettings } from './settings';
+import { updateSettings, useSettings } from './settings';
+import { overrideFontScale } from './system/fontScale';
 
 async function startPreview(): Promise<void> {
     if (launchOptions.settings) updateSettings(launchOptions.settings);
     if (launchOptions.session) await saveSession(secureStorage, launchOptions.session);
     await Promise.all([loadDocumentFiles(), loadCameraMedia()]);
+    overrideFontScale(useSettings.getState().fontScale);
     exposePreviewControls();
     registerRootComponent(PreviewRoot);
 }

@@ -16,6 +16,7 @@ interface Settings {
     isMapAvailable: boolean;
     /** When false, the camera view reports an error. */
     isCameraAvailable: boolean;
+    /** Read at launch. */
     fontScale: number;
 }
 

@@ -1,13 +1,16 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { create, plugin, type TailwindFn } from 'twrnc';
 import { COLORS_BY_SCHEME, type Colors, type ColorScheme } from '@/constants/colors';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 
 interface Theme {
     colorScheme: ColorScheme;
     colors: Colors;
     /** Resolves semantic classes, such as `bg-canvas`, for this scheme; `dark:` is never needed. */
     tw: TailwindFn;
+    /** The system's text size as a multiple of the default, at most `MAX_FONT_SCALE`. */
+    fontScale: number;
 }
 
 const customUtilities = plugin(({ addUtilities }) => {
@@ -22,7 +25,7 @@ const customUtilities = plugin(({ addUtilities }) => {
 function createTheme(colorScheme: ColorScheme): Theme {
     const colors = COLORS_BY_SCHEME[colorScheme];
     const tw = create({ theme: { extend: { colors } }, plugins: [customUtilities] });
-    return { colorScheme, colors, tw };
+    return { colorScheme, colors, tw, fontScale: 1 };
 }
 
 const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
@@ -36,7 +39,9 @@ interface ThemeScopeProps {
 
 /** Sets the color scheme of a subtree. Nest one to keep a screen dark in both appearances. */
 export function ThemeScope({ colorScheme, children }: ThemeScopeProps): ReactElement {
-    return <ThemeContext value={THEMES[colorScheme]}>{children}</ThemeContext>;
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const theme = useMemo(() => ({ ...THEMES[colorScheme], fontScale }), [colorScheme, fontScale]);
+    return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

@@ -46,7 +46,7 @@ export function CameraTools({ settings, isCapturing }: CameraToolsProps): ReactE
                     <Text
                         variant="badge"
                         weight="bold"
-                        allowFontScaling={false}
+                        maxFontScale={1}
                         style={tw`absolute right-2 bottom-1.5`}>
                         A
                     </Text>

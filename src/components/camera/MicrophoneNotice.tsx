@@ -17,7 +17,7 @@ export function MicrophoneNotice({ isRecording }: { isRecording: boolean }): Rea
             onPress={() => device.openSystemSettings()}
             style={tw`ml-auto min-h-11 shrink flex-row flex-wrap content-center items-center gap-x-2 rounded-3xl bg-scrim px-3.5 py-1.5`}>
             <Icon name="mic-off-outline" size={18} />
-            <Text variant="metadata" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            <Text variant="metadata" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {isRecording ? 'Recording without sound' : 'No sound'}
             </Text>
             {!isRecording && (
@@ -25,7 +25,7 @@ export function MicrophoneNotice({ isRecording }: { isRecording: boolean }): Rea
                     variant="metadata"
                     weight="semibold"
                     color="primary-text"
-                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}>
                     Allow microphone
                 </Text>
             )}

@@ -33,10 +33,7 @@ export function ModeSwitch({ selectedMode, isDisabled, onSelect }: ModeSwitchPro
                         tw`min-h-9 justify-center rounded-full px-4`,
                         mode === selectedMode && tw`bg-translucent-border`,
                     ]}>
-                    <Text
-                        variant="caption"
-                        weight="semibold"
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    <Text variant="caption" weight="semibold" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                         {label}
                     </Text>
                 </Touchable>

@@ -59,7 +59,7 @@ export function CommentForm({ post, onSent }: { post: Post; onSent(): void }): R
                 <Text
                     variant="metadata"
                     color="label-secondary"
-                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     style={tw`flex-1`}>
                     {describeCommentAudience(post, userId)}
                 </Text>

@@ -24,7 +24,7 @@ export function AudienceReminder({ value }: { value: AudienceSelection }): React
                 variant="metadata"
                 color="label-secondary"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
                 style={tw`shrink`}>
                 Audience: {title}
             </Text>

@@ -17,7 +17,7 @@ interface CaptionFieldProps {
 }
 
 export function CaptionField({ value, onChange }: CaptionFieldProps): ReactElement {
-    const { tw } = useTheme();
+    const { tw, fontScale } = useTheme();
     const errorMessage = describeCaptionError(value);
 
     return (
@@ -30,7 +30,10 @@ export function CaptionField({ value, onChange }: CaptionFieldProps): ReactEleme
                 textAlignVertical="top"
                 value={value}
                 onChangeText={onChange}
-                style={[tw`min-h-16.5 p-0`, { lineHeight: TEXT_VARIANTS.body.lineHeight }]}
+                style={[
+                    tw`min-h-16.5 p-0`,
+                    { lineHeight: TEXT_VARIANTS.body.lineHeight * fontScale },
+                ]}
             />
             <View style={tw`flex-row items-end gap-3`}>
                 <View style={tw`flex-1`}>

@@ -35,10 +35,7 @@ export function ItemTile({ item, index, width, height }: ItemTileProps): ReactEl
                 <ItemThumbnail item={item} width={width} height={height} />
                 {item.type === 'video' && (
                     <View style={tw`absolute bottom-1 left-1 rounded-md bg-scrim px-1`}>
-                        <Text
-                            variant="badge"
-                            color="white"
-                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                        <Text variant="badge" color="white" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                             {formatDuration(getTrimLengthMs(item.edits))}
                         </Text>
                     </View>

@@ -39,10 +39,7 @@ export function DraftBanner(): ReactElement | null {
                     )}
                 </View>
                 <View style={tw`flex-1`}>
-                    <DraftStatus
-                        state={draft.state}
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-                    />
+                    <DraftStatus state={draft.state} maxFontScale={MAX_CONTROL_FONT_SCALE} />
                 </View>
                 {!canRetry && <Icon name="chevron-forward" size={18} color="label-tertiary" />}
             </Touchable>

@@ -25,7 +25,7 @@ function UploadProgress(): ReactElement {
 
 interface DraftStatusProps {
     state: DraftState;
-    maxFontSizeMultiplier?: number;
+    maxFontScale?: number;
 }
 
 export function DraftStatus({ state, ...textProps }: DraftStatusProps): ReactElement {

@@ -29,11 +29,7 @@ export function EditorTool(props: EditorToolProps): ReactElement {
             onPress={() => props.onPress()}
             style={[tw`max-w-28 flex-1 items-center gap-1 py-1`, isDisabled && tw`opacity-40`]}>
             <Icon name={icon} color={color} />
-            <Text
-                variant="badge"
-                color={color}
-                isCentered
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            <Text variant="badge" color={color} isCentered maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {label}
             </Text>
         </Touchable>

@@ -33,7 +33,7 @@ export function TrimStepButtons({ editor }: { editor: TrimEditorState }): ReactE
                         variant="caption"
                         weight="semibold"
                         isCentered
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         style={tw`min-w-10`}>
                         {label}
                     </Text>

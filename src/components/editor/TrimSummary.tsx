@@ -20,13 +20,13 @@ export function TrimSummary({ range }: { range: TrimRange }): ReactElement {
     return (
         <Text
             variant="caption"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            maxFontScale={MAX_CONTROL_FONT_SCALE}
             color="label-secondary"
             isCentered
             style={tw`px-5 tabular-nums`}>
             <Text
                 variant="caption"
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
                 weight="bold"
                 style={tw`tabular-nums`}>
                 {lengthText}

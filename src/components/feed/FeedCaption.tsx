@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 const COLLAPSED_LINE_COUNT = 2;
@@ -18,10 +18,9 @@ interface FeedCaptionProps {
 /** Measures the whole text once, so give it `key={caption}`. */
 export function FeedCaption(props: FeedCaptionProps): ReactElement {
     const { caption, isExpanded, onToggle } = props;
-    const { tw } = useTheme();
-    const { fontScale } = useWindowDimensions();
+    const { tw, fontScale } = useTheme();
     const [isLong, setIsLong] = useState(false);
-    const lineHeight = TEXT_VARIANTS.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+    const lineHeight = TEXT_VARIANTS.caption.lineHeight * fontScale;
     // "Show more" takes a line too, so a caption with one more line is shown whole.
     const collapsedHeight = (COLLAPSED_LINE_COUNT + 1.25) * lineHeight;
 

@@ -93,13 +93,13 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
                     <Text
                         variant="header"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         style={tw`shrink`}>
                         {post.author.displayName}
                     </Text>
                     <Text
                         variant="caption"
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         style={tw`shrink-0`}>
                         · {relativeTime}
                     </Text>

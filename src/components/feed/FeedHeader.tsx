@@ -48,7 +48,7 @@ export function FeedHeader({ isOverlaid, children }: FeedHeaderProps): ReactElem
                 <Text
                     role="heading"
                     variant="title"
-                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     style={tw`ml-1.5 flex-1 text-[21px]`}>
                     Pinfolk
                 </Text>

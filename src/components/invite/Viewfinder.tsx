@@ -23,10 +23,10 @@ export function Viewfinder(): ReactElement {
                 ))}
             </View>
             <View style={tw`max-w-80 gap-1 rounded-2xl bg-scrim px-4 py-3`}>
-                <Text weight="semibold" isCentered maxFontSizeMultiplier={1.5}>
+                <Text weight="semibold" isCentered maxFontScale={1.5}>
                     {"Point at a friend's code to follow"}
                 </Text>
-                <Text variant="metadata" isCentered maxFontSizeMultiplier={1.5}>
+                <Text variant="metadata" isCentered maxFontScale={1.5}>
                     Once you both follow, they see your posts, earlier ones too.
                 </Text>
             </View>

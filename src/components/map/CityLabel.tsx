@@ -40,11 +40,7 @@ export function CityLabel({ cluster: { lat, lon, pins }, onPress }: CityLabelPro
             onPress={onPress}>
             <View style={[tw`items-center px-1.5 pt-0.5`, { width, height: HEIGHT }]}>
                 <View style={tw`raised max-w-full rounded-full bg-sheet px-2.5 py-0.5`}>
-                    <Text
-                        variant="metadata"
-                        weight="bold"
-                        numberOfLines={1}
-                        allowFontScaling={false}>
+                    <Text variant="metadata" weight="bold" numberOfLines={1} maxFontScale={1}>
                         {title}
                     </Text>
                 </View>

@@ -89,7 +89,7 @@ export function SeekBar({ playback }: { playback: TrimmedPlayback }): ReactEleme
             <Text
                 aria-hidden
                 variant="metadata"
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
                 style={tw`tabular-nums`}>
                 {elapsedText} / {formatDuration(lengthMs)}
             </Text>

@@ -35,7 +35,7 @@ export function CountButton(props: CountButtonProps): ReactElement {
                 <Text
                     variant={isColumn ? 'badge' : 'caption'}
                     weight="semibold"
-                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}>
                     {props.count}
                 </Text>
             )}

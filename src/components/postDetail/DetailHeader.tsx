@@ -33,16 +33,13 @@ export function DetailHeader({ post }: { post: Post }): ReactElement {
                 style={tw`min-h-14 flex-1 flex-row items-center gap-2.5`}>
                 <Avatar user={author} size={38} />
                 <View style={tw`flex-1`}>
-                    <Text
-                        weight="semibold"
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    <Text weight="semibold" numberOfLines={1} maxFontScale={MAX_CONTROL_FONT_SCALE}>
                         {author.displayName}
                     </Text>
                     <Text
                         variant="metadata"
                         color="label-secondary"
-                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}>
                         {formatDate(createdAt)} · {format(createdAt, 'HH:mm')}
                     </Text>
                 </View>

@@ -47,7 +47,7 @@ export function PostGridCell({ post }: { post: Post }): ReactElement {
                     variant="badge"
                     color="white"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontScale={1.4}
                     style={tw`px-2 pb-1.5`}>
                     {placeName || date}
                 </Text>

@@ -50,7 +50,7 @@ export function Avatar({ user, size = 44, border, children }: AvatarProps): Reac
                 <Text
                     weight="bold"
                     color="white"
-                    allowFontScaling={false}
+                    maxFontScale={1}
                     style={{ fontSize, lineHeight: fontSize * 1.3 }}>
                     {getInitials(user.displayName)}
                 </Text>

@@ -18,7 +18,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement {
                 tw`h-5 min-w-5 items-center justify-center rounded-full bg-primary px-1.5`,
                 style,
             ]}>
-            <Text variant="badge" weight="bold" color="on-primary" allowFontScaling={false}>
+            <Text variant="badge" weight="bold" color="on-primary" maxFontScale={1}>
                 {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
             </Text>
         </View>

@@ -40,7 +40,7 @@ export function Header(props: HeaderProps): ReactElement {
                         role="heading"
                         variant="header"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.3}
+                        maxFontScale={1.3}
                         style={props.action ? tw`max-w-[46%]` : tw`shrink`}>
                         {title}
                     </Text>

@@ -3,7 +3,6 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName } from '@/constants/colors';
 import {
     FONT_FAMILIES,
-    MAX_FONT_SCALE,
     MAX_SCALED_FONT_SIZE,
     TEXT_VARIANTS,
     type FontWeight,
@@ -11,27 +10,41 @@ import {
 } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
     variant?: TextVariant;
     weight?: FontWeight;
     color?: ColorName;
     isCentered?: boolean;
+    /** Limits how far the system's text size enlarges this text. */
+    maxFontScale?: number;
 }
 
 export function Text(props: TextProps): ReactElement {
-    const { variant = 'body', weight, color = 'label', isCentered, style, ...textProps } = props;
-    const { tw, colors } = useTheme();
-    const { weight: defaultWeight, ...metrics } = TEXT_VARIANTS[variant];
+    const {
+        variant = 'body',
+        weight,
+        color = 'label',
+        isCentered,
+        maxFontScale = Infinity,
+        style,
+        ...textProps
+    } = props;
+    const { tw, colors, fontScale } = useTheme();
+    const { fontSize, lineHeight, letterSpacing, weight: defaultWeight } = TEXT_VARIANTS[variant];
+    const scale = Math.min(fontScale, maxFontScale, MAX_SCALED_FONT_SIZE / fontSize);
 
     return (
         <NativeText
-            maxFontSizeMultiplier={Math.min(
-                MAX_FONT_SCALE,
-                MAX_SCALED_FONT_SIZE / metrics.fontSize,
-            )}
+            // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+            allowFontScaling={false}
             style={[
-                metrics,
-                { color: colors[color], fontFamily: FONT_FAMILIES[weight ?? defaultWeight] },
+                {
+                    color: colors[color],
+                    fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
+                    fontSize: fontSize * scale,
+                    lineHeight: lineHeight * scale,
+                    letterSpacing,
+                },
                 isCentered && tw`text-center`,
                 style,
             ]}

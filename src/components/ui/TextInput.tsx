@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
-import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -11,13 +11,13 @@ export interface TextInputProps extends NativeProps {
 
 /** An input in the app's type and colors, without a box or a label. */
 export function TextInput({ isInSheet, style, ...inputProps }: TextInputProps): ReactElement {
-    const { colors, colorScheme } = useTheme();
+    const { colors, colorScheme, fontScale } = useTheme();
     const { SheetTextInput } = useServices().device;
     const Input = isInSheet ? SheetTextInput : NativeTextInput;
 
     return (
         <Input
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            allowFontScaling={false}
             keyboardAppearance={colorScheme}
             placeholderTextColor={colors['label-tertiary']}
             cursorColor={colors['primary-text']}
@@ -25,7 +25,7 @@ export function TextInput({ isInSheet, style, ...inputProps }: TextInputProps): 
                 {
                     color: colors.label,
                     fontFamily: FONT_FAMILIES.regular,
-                    fontSize: TEXT_VARIANTS.body.fontSize,
+                    fontSize: TEXT_VARIANTS.body.fontSize * fontScale,
                 },
                 style,
             ]}
