@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/playwright/chromium';
+import { DISPLAYS } from './test/playwright/displays';
 
 export default defineConfig({
     globalSetup: './test/playwright/servePreview.ts',
@@ -22,6 +23,10 @@ export default defineConfig({
     },
     projects: [
         { name: 'e2e', testDir: 'test/e2e' },
-        { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+        ...Object.entries(DISPLAYS).map(([name, display]) => ({
+            name,
+            testDir: 'test/screenshots',
+            use: { deviceScaleFactor: 2, display },
+        })),
     ],
 });

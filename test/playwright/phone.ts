@@ -1,34 +1,21 @@
 import type { FileChooser, Page } from '@playwright/test';
 import type { SettingsUpdate } from '../../dev/preview/settings';
-import { DISPLAYS, type DisplayName } from './displays';
+import type { Display } from './displays';
 import { createNetwork } from './network';
-
-/** The app learns of new safe-area insets through a CSS transition. */
-const INSET_DELAY_MS = 750;
 
 type GallerySelection = Parameters<FileChooser['setFiles']>[0];
 
 /** Wraps a page that shows the preview with the actions of a phone and its owner. */
-export async function createPhone(page: Page, apiUrl: string) {
+export async function createPhone(page: Page, apiUrl: string, { width, height, insets }: Display) {
     const devToolsSession = await page.context().newCDPSession(page);
-    let displayName: DisplayName = 'large';
+    await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
     const gallerySelections: GallerySelection[] = [];
     page.on('filechooser', (chooser) => chooser.setFiles(gallerySelections.shift() ?? []));
 
     return {
         page,
         network: await createNetwork(page, apiUrl),
-
-        getDisplay: () => displayName,
-
-        async setDisplay(name: DisplayName) {
-            displayName = name;
-            const { insets, ...size } = DISPLAYS[name];
-            await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
-            // An open sheet applies the insets that it has when the window is resized.
-            if (await page.getByRole('dialog').count()) await page.waitForTimeout(INSET_DELAY_MS);
-            await page.setViewportSize(size);
-        },
 
         updateSettings(update: SettingsUpdate) {
             return page.evaluate((value) => window.preview.updateSettings(value), update);

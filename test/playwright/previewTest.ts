@@ -2,7 +2,7 @@ import { expect, test, type BrowserContext, type Page } from '@playwright/test';
 import { buildPreviewLink } from '../../dev/preview/previewLink';
 import type { SettingsUpdate } from '../../dev/preview/settings';
 import type { Account, RunningApi } from '../support/factories';
-import type { DisplayName } from './displays';
+import { DISPLAYS, type Display } from './displays';
 import { createPhone, type Phone } from './phone';
 
 const GRANTED_PERMISSIONS = {
@@ -16,14 +16,17 @@ interface OpenAppOptions {
     /** Without it, the app starts signed out. */
     member?: Account;
     path?: string;
-    display?: DisplayName;
     /** Permissions that it does not name are granted. */
     settings?: SettingsUpdate;
     /** Runs before the app loads, to intercept its first requests. */
     beforeLaunch?(phone: Phone): Promise<unknown>;
 }
 
-function buildLaunchLink(api: RunningApi, { member, path = '/', settings }: OpenAppOptions) {
+function buildLaunchLink(
+    api: RunningApi,
+    { fontScale }: Display,
+    { member, path = '/', settings }: OpenAppOptions,
+) {
     const permissions = { ...GRANTED_PERMISSIONS, ...settings?.permissions };
     return buildPreviewLink(new URL(path, process.env.PREVIEW_URL).href, {
         session: member && {
@@ -31,7 +34,7 @@ function buildLaunchLink(api: RunningApi, { member, path = '/', settings }: Open
             userId: member.id,
             hasProfile: member.hasProfile,
         },
-        settings: { apiUrl: api.url, ...settings, permissions },
+        settings: { apiUrl: api.url, fontScale, ...settings, permissions },
     });
 }
 
@@ -55,11 +58,13 @@ async function loadPreview(page: Page, link: string) {
 /** Each suite supplies `api`. Each `openApp` call is another phone; an uncaught error fails the test. */
 export const previewTest = test.extend<{
     api: RunningApi;
+    display: Display;
     openApp(options?: OpenAppOptions): Promise<Phone>;
 }>({
     api: [undefined as never, { option: true }],
+    display: [DISPLAYS.large, { option: true }],
 
-    openApp: async ({ browser, api }, runTest) => {
+    openApp: async ({ browser, api, display }, runTest) => {
         const contexts: BrowserContext[] = [];
         const uncaughtErrors: string[] = [];
 
@@ -68,13 +73,12 @@ export const previewTest = test.extend<{
                 permissions: ['clipboard-read', 'clipboard-write'],
             });
             contexts.push(context);
-            const phone = await createPhone(await context.newPage(), api.url);
+            const phone = await createPhone(await context.newPage(), api.url, display);
             phone.page.on('pageerror', (error) =>
                 uncaughtErrors.push(error.stack || error.message),
             );
-            await phone.setDisplay(options.display ?? 'large');
             await options.beforeLaunch?.(phone);
-            await loadPreview(phone.page, buildLaunchLink(api, options));
+            await loadPreview(phone.page, buildLaunchLink(api, display, options));
             return phone;
         });
 

@@ -25,7 +25,7 @@ test('photos', async ({ openApp, members: { elena } }) => {
     await expect(phone.page.getByRole('img', { name: /^Photo 2 of 2/ })).toBeInViewport({
         ratio: 1,
     });
-    await saveScreenshots(phone, 'wide-offline', { displays: ['large'] });
+    await saveScreenshots(phone, 'wide-offline');
 });
 
 test('video', async ({ openApp, members: { elena } }) => {

@@ -1,22 +1,24 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { test } from '@playwright/test';
-import { DISPLAYS, type DisplayName } from '../playwright/displays';
 import type { Phone } from '../playwright/phone';
 import { setLongTimersPaused } from './longTimers';
 
-const DISPLAY_NAMES = Object.keys(DISPLAYS) as DisplayName[];
 const SYSTEM_BARS_STYLE = readFileSync(new URL('systemBars.css', import.meta.url), 'utf8');
 
-/** Runs in the page. `timeoutMs` ends the wait on a screen with an endless animation. */
-async function waitUntilDomIsIdle({ idleMs, timeoutMs }: { idleMs: number; timeoutMs: number }) {
+/**
+ * Runs in the page. It counts frames, since a busy machine draws few in a given time.
+ * `maxFrameCount` ends the wait on a screen with an endless animation.
+ */
+async function waitUntilDomIsIdle({ idleFrameCount, maxFrameCount }) {
     await document.fonts.ready;
-    const startTime = performance.now();
-    let changeTime = startTime;
-    const observer = new MutationObserver(() => (changeTime = performance.now()));
+    let frameIndex = 0;
+    let changedFrameIndex = 0;
+    const observer = new MutationObserver(() => (changedFrameIndex = frameIndex));
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-    while (performance.now() < Math.min(changeTime + idleMs, startTime + timeoutMs)) {
+    while (frameIndex < Math.min(changedFrameIndex + idleFrameCount, maxFrameCount)) {
         await new Promise(requestAnimationFrame);
+        frameIndex += 1;
     }
     observer.disconnect();
 }
@@ -25,36 +27,23 @@ async function waitUntilRendered({ page, network }: Phone) {
     let isLoading;
     do {
         isLoading = network.isLoadingMedia();
-        await page.evaluate(waitUntilDomIsIdle, { idleMs: 250, timeoutMs: 1_000 });
+        await page.evaluate(waitUntilDomIsIdle, { idleFrameCount: 12, maxFrameCount: 40 });
     } while (isLoading || network.isLoadingMedia());
 }
 
-/**
- * Saves the current state in both color schemes on each display, as
- * `screenshots/<spec file>/<name>.<display>.<scheme>.png`, then restores the display.
- */
-export async function saveScreenshots(
-    phone: Phone,
-    name: string,
-    { displays = DISPLAY_NAMES } = {},
-) {
+/** Saves the current state as `screenshots/<spec file>/<name>.<display>.<color scheme>.png`. */
+export async function saveScreenshots(phone: Phone, name: string) {
     const { page } = phone;
-    const outputDirectory = `screenshots/${basename(test.info().file, '.spec.ts')}`;
-    const initialDisplay = phone.getDisplay();
+    const { file, project } = test.info();
+    const outputDirectory = `screenshots/${basename(file, '.spec.ts')}`;
     await setLongTimersPaused(page, true);
 
-    for (const display of displays) {
-        await phone.setDisplay(display);
-        for (const colorScheme of ['light', 'dark'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await waitUntilRendered(phone);
-            const path = `${outputDirectory}/${name}.${display}.${colorScheme}.png`;
-            await page.screenshot({ path, style: SYSTEM_BARS_STYLE });
-        }
+    for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await waitUntilRendered(phone);
+        const path = `${outputDirectory}/${name}.${project.name}.${colorScheme}.png`;
+        await page.screenshot({ path, style: SYSTEM_BARS_STYLE });
     }
 
-    await phone.setDisplay(initialDisplay);
-    await page.emulateMedia({ colorScheme: 'light' });
-    await waitUntilRendered(phone);
     await setLongTimersPaused(page, false);
 }
