@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useProfileQuery } from '@/api/profile';
+import { NEW_POST_ACTION } from '@/components/post/newPostAction';
 import { ProfilePosts } from '@/components/profile/ProfilePosts';
 import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
 import { ProfileSummary } from '@/components/profile/ProfileSummary';
@@ -77,10 +78,7 @@ export default function MeScreen(): ReactElement {
                             icon="camera-outline"
                             title="Nothing shared yet"
                             message="Your photos and places collect here."
-                            action={{
-                                label: 'Share a post',
-                                onPress: () => router.push('/camera'),
-                            }}
+                            action={NEW_POST_ACTION}
                             isInline
                         />
                     }
