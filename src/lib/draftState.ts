@@ -1,5 +1,7 @@
 const INITIAL_BACKOFF_MS = 3_000;
 const MAX_BACKOFF_MS = 15 * 60_000;
+/** Later drafts wait through this many failures in a row, so a weak connection keeps the order. */
+const MAX_BLOCKING_FAILURE_COUNT = 3;
 
 export type DraftState =
     /** Not shared since its last change. */
@@ -15,13 +17,17 @@ export type DraftState =
 
 export type DraftEvent =
     | { type: 'change' | 'share' | 'pause' | 'resume' | 'retry' }
-    | { type: 'launch' | 'disconnect' | 'reconnect' | 'start' }
+    | { type: 'launch' | 'disconnect' | 'reconnect' | 'start' | 'storeFile' }
     | { type: 'tick'; nowMs: number }
     | { type: 'fail'; error: string; nowMs: number }
     | { type: 'reject'; error: string };
 
 function getFailureCount(state: DraftState): number {
     return 'failureCount' in state ? state.failureCount : 0;
+}
+
+export function isBlockingQueue(state: DraftState): boolean {
+    return state.status === 'backoff' && state.failureCount <= MAX_BLOCKING_FAILURE_COUNT;
 }
 
 /** The upload queue's state machine. Returns `state` itself if the event does not apply to it. */
@@ -56,6 +62,8 @@ export function getNextDraftState(state: DraftState, event: DraftEvent): DraftSt
             return state.status === 'backoff' && state.retryAtMs <= event.nowMs ? queued : state;
         case 'start':
             return transitionFrom(['queued'], { status: 'uploading', failureCount });
+        case 'storeFile':
+            return transitionFrom(['uploading'], { status: 'uploading', failureCount: 0 });
         case 'fail':
             return transitionFrom(['uploading'], {
                 status: 'backoff',

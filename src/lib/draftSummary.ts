@@ -29,13 +29,13 @@ export function describeDraftState(state: DraftState): { title: string; detail: 
         case 'paused':
             return { title: 'Not shared yet', detail: 'Edit it to finish sharing' };
         case 'queued':
-            return { title: 'Waiting to post', detail: 'Posts go out one at a time' };
+            return { title: 'Waiting to post', detail: 'Keep Pinfolk open to send it' };
         case 'uploading':
             return { title: 'Posting…', detail: '' };
         case 'offline':
-            return { title: 'Saved as a draft', detail: "Posts when you're back online" };
+            return { title: 'Saved as a draft', detail: "Will post when you're online" };
         case 'backoff':
-            return { title: 'Saved as a draft', detail: state.error };
+            return { title: 'Retrying soon', detail: state.error };
         case 'rejected':
             return { title: "Couldn't post", detail: state.error };
     }

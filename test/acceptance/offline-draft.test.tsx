@@ -10,7 +10,7 @@ test('a post that is shared offline is saved as a draft with Retry, across a res
 
     await relaunch();
 
-    expect(await screen.findByText("Posts when you're back online")).toBeOnTheScreen();
+    expect(await screen.findByText("Will post when you're online")).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: 'Retry' })[0]).toBeEnabled();
     expect(await fetchOwnPosts(member)).toEqual([]);
 });

@@ -55,14 +55,14 @@ describe('Drafts', () => {
 
         await pressButton('Back');
 
-        expect(await screen.findByText("Posts when you're back online")).toBeOnTheScreen();
+        expect(await screen.findByText("Will post when you're online")).toBeOnTheScreen();
     });
 
     test('Edit opens the published post when only its response was lost', async () => {
         const { device } = await openComposer();
         device.network.loseResponses('POST /posts');
         await pressButton('Share');
-        await pressButton('1 draft, Saved as a draft');
+        await pressButton('1 draft, Retrying soon');
 
         await pressButton('Edit');
 

@@ -3,7 +3,6 @@ import { FlatList } from 'react-native';
 import { DraftCard } from '@/components/drafts/DraftCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
@@ -18,7 +17,6 @@ export default function DraftsScreen(): ReactElement {
     return (
         <Screen>
             <Header title="Drafts" />
-            <OfflineBanner />
             {drafts.length === 0 ? (
                 <EmptyState
                     icon="checkmark-done-outline"

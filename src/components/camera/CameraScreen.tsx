@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,12 +22,15 @@ export function CameraScreen(): ReactElement {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const isCompactHeight = useIsCompactHeight();
-    const permission = usePermission(useServices().device.camera.permission);
+    const { composer, device } = useServices();
+    const permission = usePermission(device.camera.permission);
     const settings = useCameraSettings();
     const cameraRef = useRef<CameraHandle>(null);
     const capture = useCapture(cameraRef, settings.mode);
     const [isCameraReady, setIsCameraReady] = useState(false);
     const [hasFailed, setHasFailed] = useState(false);
+
+    useEffect(() => composer.clearAbandonedPlace(), [composer]);
 
     const isCameraAvailable = permission.status === 'granted' && !hasFailed;
     const isRecording = capture.status === 'recording';

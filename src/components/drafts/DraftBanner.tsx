@@ -48,7 +48,7 @@ export function DraftBanner(): ReactElement | null {
                     label="Retry"
                     size="small"
                     style={tw`mr-3`}
-                    onPress={draftManager.retryDraft}
+                    onPress={draftManager.retryDrafts}
                 />
             )}
         </View>

@@ -13,8 +13,11 @@ import { formatPlaceTitle } from '@/lib/places';
 import { DraftStatus } from './DraftStatus';
 import { useDraftActions } from './useDraftActions';
 
+/** With less room than this, in units of the font scale, Retry moves below the status. */
+const MIN_STATUS_WIDTH = 120;
+
 export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }): ReactElement {
-    const { tw } = useTheme();
+    const { tw, fontScale } = useTheme();
     const { draftManager } = useServices();
     const actions = useDraftActions(draft.id);
     const audience = useAudience(draft);
@@ -40,16 +43,16 @@ export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }): R
                     </Text>
                 </View>
             </View>
-            <DraftStatus state={draft.state} />
-            <View style={tw`flex-row flex-wrap gap-2`}>
+            {/* Retry comes and goes with the connection, so it must not move Edit and Discard. */}
+            <View style={tw`flex-row flex-wrap items-center gap-2`}>
+                <View style={[tw`grow`, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
+                    <DraftStatus state={draft.state} />
+                </View>
                 {canRetryDraft(draft) && (
-                    <Button
-                        label="Retry"
-                        size="small"
-                        style={tw`grow`}
-                        onPress={() => draftManager.retryDraft(draft.id)}
-                    />
+                    <Button label="Retry" size="small" onPress={draftManager.retryDrafts} />
                 )}
+            </View>
+            <View style={tw`flex-row flex-wrap gap-2`}>
                 <Button
                     label="Edit"
                     variant="secondary"

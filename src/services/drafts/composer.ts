@@ -23,6 +23,8 @@ export interface Composer {
     setPhotoEdits(itemId: string, edits: PhotoItem['edits']): void;
     setTrimRange(itemId: string, trimRange: TrimRange): void;
     setFields(draftId: string, fields: Partial<PostFields>): void;
+    /** A new post must not inherit the place of one that was abandoned by removing its items. */
+    clearAbandonedPlace(): void;
 }
 
 interface ComposerDependencies {
@@ -121,6 +123,10 @@ export function createComposer({ device, draftStore, toastStore }: ComposerDepen
         setFields(draftId, fields) {
             const draft = findDraft(draftStore.getState(), draftId);
             if (draft) changeDraft(draft, fields);
+        },
+        clearAbandonedPlace() {
+            const { tray } = draftStore.getState();
+            if (tray.items.length === 0 && tray.place) changeDraft(tray, { place: null });
         },
     };
 }

@@ -12,8 +12,8 @@ import type { UploadQueue } from './uploadQueue';
  */
 export interface DraftManager {
     shareDraft(draftId: string): void;
-    /** Without `draftId`, retries every draft that waits for the network or for its backoff. */
-    retryDraft(draftId?: string): void;
+    /** Retries every draft that waits for the network or for its backoff, so they stay in order. */
+    retryDrafts(): void;
     /** Takes a draft out of the queue for editing, unless it turns out to be published. */
     openDraft(draftId: string): Promise<{ isPublished: boolean }>;
     /** Returns an opened draft to the queue, unless it was changed. */
@@ -64,7 +64,7 @@ export function createDraftManager(dependencies: DraftManagerDependencies): Draf
             dispatchDraftEvent(draftStore, { type: 'reconnect' });
             dispatchDraftEvent(draftStore, { type: 'share' }, draftId);
         },
-        retryDraft: (draftId) => dispatchDraftEvent(draftStore, { type: 'retry' }, draftId),
+        retryDrafts: () => dispatchDraftEvent(draftStore, { type: 'retry' }),
         async openDraft(draftId) {
             const post = await pauseDraft(draftId);
             if (post) {

@@ -104,6 +104,15 @@ test('signing out deletes the drafts, the tray and their files', async () => {
     expect(app.device.files.listDocumentFiles()).toEqual([]);
 });
 
+test('signing out stores no drafts, although the session was restored twice', async () => {
+    const app = await startServices();
+    await app.sessionManager.restoreSession();
+
+    await app.sessionManager.endSession('signOut');
+
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('drafts'));
+});
+
 describe('after a 401', () => {
     test('another member sees neither the drafts nor the tray', async () => {
         const app = await startWithUnsentWork();

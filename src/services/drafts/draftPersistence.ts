@@ -39,6 +39,8 @@ export function createDraftPersistence(
 
     return {
         async open(userId) {
+            // A restart after a render error opens the account again without closing it.
+            stopSaving();
             const collection = (await loadDrafts(userId)) ?? {
                 tray: createEmptyDraft(randomUUID(), userId),
                 drafts: [],

@@ -50,7 +50,7 @@ describe.each([
         await sharePhotoAndVideo(app);
         await app.waitForStatuses(['backoff']);
 
-        app.draftManager.retryDraft();
+        app.draftManager.retryDrafts();
 
         await expectOnePostAndNoFiles(app);
     });
@@ -104,7 +104,7 @@ test('does not restore a post that was deleted after its response was lost', asy
     await app.waitForStatuses(['backoff']);
     await app.member.request('DELETE', `/posts/${draftId}`);
 
-    app.draftManager.retryDraft();
+    app.draftManager.retryDrafts();
 
     expect(await app.waitForPosts()).toEqual([]);
 });

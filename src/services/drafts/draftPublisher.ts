@@ -4,7 +4,7 @@ import type { DeviceServices } from '@/device/deviceServices';
 import type { Draft } from '@/lib/draft';
 import { hasErrorCode } from '@/lib/errors';
 import { saveDrafts } from '@/stores/draftStorage';
-import { findDraft, updateDraft, type DraftStore } from '@/stores/draftStore';
+import { dispatchDraftEvent, findDraft, updateDraft, type DraftStore } from '@/stores/draftStore';
 import { uploadWithInactivityTimeout } from './monitoredUpload';
 import { planUploads } from './uploadPlan';
 
@@ -55,6 +55,7 @@ async function uploadMissingFiles(attempt: PublishAttempt): Promise<void> {
                 : item,
         );
         updateDraft(draftStore, draftId, { items });
+        dispatchDraftEvent(draftStore, { type: 'storeFile' }, draftId);
     }
     onProgress(1);
 }

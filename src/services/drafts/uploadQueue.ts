@@ -1,9 +1,10 @@
 import type { Post } from '@pinfolk/contract';
 import { noop } from '@tanstack/react-query';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { Draft } from '@/lib/draft';
-import type { DraftEvent } from '@/lib/draftState';
+import { isBlockingQueue, type DraftEvent } from '@/lib/draftState';
 import { hasErrorCode } from '@/lib/errors';
 import { subscribeToReconnect, type ConnectivityStore } from '@/stores/connectivityStore';
 import { dispatchDraftEvent, findDraft } from '@/stores/draftStore';
@@ -96,13 +97,18 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
         const drafts = draftStore.getState().drafts.filter(({ ownerId }) => ownerId === userId);
         scheduleBackoffTimer(drafts);
 
-        const draft = drafts.find(({ state }) => state.status === 'queued');
-        if (attempt || !draft) return;
+        const draft = drafts.find(
+            ({ state }) => state.status === 'queued' || isBlockingQueue(state),
+        );
+        if (attempt || draft?.state.status !== 'queued') return;
         const controller = new AbortController();
+        // The auto-lock suspends the app, which would end every upload that takes longer.
+        activateKeepAwakeAsync(draft.id).catch(noop);
         // Deferred, so that `attempt` is set before the store notifies this function again.
         const completion = Promise.resolve()
             .then(() => runAttempt(draft, controller.signal))
             .finally(() => {
+                deactivateKeepAwake(draft.id).catch(noop);
                 attempt = null;
                 processQueue();
             });
