@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { firePan, selectOption, waitForFeedPost } from '../support/cameraSteps';
 import { openComposer, selectGroups, typeCaption } from '../support/composerSteps';
 import { createLocalPhotos, shareDraft } from '../support/draftHarness';
@@ -96,6 +96,17 @@ test('the audience counts a friend who is in two chosen groups once', async () =
     await pressButton('Done · 1 person');
 
     expect(screen.getByLabelText('Family, Work, 1 person can see this')).toBeOnTheScreen();
+});
+
+test('the audience sheet returns with the group that was made from it', async () => {
+    await openComposer();
+    await pressButton(/^All mutual friends/);
+
+    await pressButton('New group');
+    fireEvent.changeText(await screen.findByLabelText('Group name'), 'Hikers');
+    await pressButton(/^Create/);
+
+    expect(await screen.findByRole('checkbox', { name: /^Hikers/ })).toBeOnTheScreen();
 });
 
 test('a chosen group that is deleted narrows the audience to the author', async () => {

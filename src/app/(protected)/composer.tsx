@@ -6,7 +6,6 @@ import { PostForm } from '@/components/composer/PostForm';
 import { useDraftActions } from '@/components/drafts/useDraftActions';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAddFromGallery } from '@/hooks/useAddFromGallery';
@@ -54,11 +53,11 @@ export default function ComposerScreen(): ReactElement {
                     />
                 }
             />
-            <OfflineBanner />
             {draft && (
                 <PostForm
                     fields={draft}
                     onChange={(fields) => composer.setFields(draftId, fields)}
+                    offlineMessage="Offline · Will post later"
                     submitAction={{
                         label: 'Share',
                         isDisabled:

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AvatarStack } from '@/components/ui/AvatarStack';
@@ -19,6 +20,8 @@ function describeViewerCount(count: number): string {
 export function AudienceField(props: AudienceInputProps): ReactElement {
     const { title, viewers } = useAudience(props.value);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    // The sheet gives way to New group, and returns with that group to choose.
+    const isFocused = useIsFocused();
     const { width, fontScale } = useWindowDimensions();
     const hasAvatars = width / fontScale >= MIN_WIDTH_FOR_AVATARS;
 
@@ -33,7 +36,9 @@ export function AudienceField(props: AudienceInputProps): ReactElement {
                 hasChevron
                 onPress={() => setIsSheetOpen(true)}
             />
-            {isSheetOpen && <AudienceSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+            {isSheetOpen && isFocused && (
+                <AudienceSheet {...props} onClose={() => setIsSheetOpen(false)} />
+            )}
         </>
     );
 }

@@ -60,11 +60,6 @@ export function AudienceSheet(props: AudienceInputProps & { onClose(): void }): 
     const { viewers } = useAudience(value);
     const doneLabel = viewers?.length ? `Done · ${formatPeopleCount(viewers.length)}` : 'Done';
 
-    function createGroup(): void {
-        onClose();
-        router.push('/group/new');
-    }
-
     return (
         <Sheet
             title="Who can see this?"
@@ -77,7 +72,10 @@ export function AudienceSheet(props: AudienceInputProps & { onClose(): void }): 
                 selection={{ role: 'radio', isSelected: value.audience === 'all' }}
                 onPress={() => onChange(ALL_FRIENDS)}
             />
-            <SectionTitle title="Groups" action={{ label: 'New group', onPress: createGroup }} />
+            <SectionTitle
+                title="Groups"
+                action={{ label: 'New group', onPress: () => router.navigate('/group/new') }}
+            />
             <GroupChoices value={value} onChange={onChange} />
         </Sheet>
     );

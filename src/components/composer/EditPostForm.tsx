@@ -33,6 +33,7 @@ export function EditPostForm({ post }: { post: Post }): ReactElement {
         <PostForm
             fields={fields}
             onChange={(change) => setChanges((previous) => ({ ...previous, ...change }))}
+            offlineMessage="Offline · Connect to save"
             submitAction={{
                 label: 'Save',
                 isDisabled: !hasChanges,

@@ -7,31 +7,29 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { describeCaptionError } from '@/lib/captionValidation';
 import type { PostFields } from '@/lib/draft';
 import { AudienceField } from './AudienceField';
-import { AudienceReminder } from './AudienceReminder';
 import { CaptionField } from './CaptionField';
+import { FooterNotes } from './FooterNotes';
 
 interface PostFormProps {
     fields: PostFields;
     onChange(changes: Partial<PostFields>): void;
     submitAction: ButtonProps;
+    /** Says what the button does without a connection. */
+    offlineMessage: string;
     /** The post's media, above the fields. */
     children: ReactNode;
 }
 
 /** Caption, place and audience over a pinned button, for a draft or a published post. */
-export function PostForm({
-    fields,
-    onChange,
-    submitAction,
-    children,
-}: PostFormProps): ReactElement {
+export function PostForm(props: PostFormProps): ReactElement {
+    const { fields, onChange, submitAction, offlineMessage, children } = props;
     const { tw } = useTheme();
     const [isLocating, setIsLocating] = useState(false);
     const isIncomplete = isLocating || describeCaptionError(fields.caption) !== undefined;
 
     return (
         <>
-            <FormScrollView contentContainerStyle={tw`pb-4`}>
+            <FormScrollView keyboardDismissMode="on-drag" contentContainerStyle={tw`pb-4`}>
                 {children}
                 <CaptionField
                     value={fields.caption}
@@ -45,7 +43,7 @@ export function PostForm({
                 <AudienceField value={fields} onChange={onChange} />
             </FormScrollView>
             <Footer>
-                <AudienceReminder value={fields} />
+                <FooterNotes audience={fields} offlineMessage={offlineMessage} />
                 <Button {...submitAction} isDisabled={isIncomplete || submitAction.isDisabled} />
             </Footer>
         </>

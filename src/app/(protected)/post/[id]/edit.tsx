@@ -6,7 +6,6 @@ import { PostFormSkeleton } from '@/components/composer/PostFormSkeleton';
 import { PostUnavailableScreen } from '@/components/post/PostUnavailableScreen';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
 import { Header } from '@/components/ui/Header';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useUserId } from '@/hooks/useUserId';
 import { buildPostHref } from '@/lib/routes';
@@ -27,7 +26,6 @@ export default function EditPostScreen(): ReactElement {
     return (
         <Screen>
             <Header title={TITLE} />
-            <OfflineBanner />
             <EditPostForm post={post} />
         </Screen>
     );
