@@ -1,5 +1,6 @@
 import {
     describePlacePrecision,
+    describeRecentPlace,
     formatPlaceContext,
     formatPlaceTitle,
     parseCityName,
@@ -33,6 +34,10 @@ test('formatPlaceTitle names a current location whose city is unknown', () => {
 
 test('formatPlaceContext omits a region that repeats the city', () => {
     expect(formatPlaceContext({ ...KYOTO, name: 'Pontocho' })).toBe('Kyoto, Japan');
+});
+
+test('describeRecentPlace marks an exact spot that is named after its city', () => {
+    expect(describeRecentPlace({ ...KYOTO, lat: 35.0057 })).toBe('Exact spot · Kyoto, Japan');
 });
 
 test.each([

@@ -51,6 +51,12 @@ export function formatPlaceContext(place: GeocodedPlace): string {
     return joinPlaceNames([cityName, place.regionName, place.countryName]);
 }
 
+/** A recent place that is named after its city can still be an exact spot, such as a home. */
+export function describeRecentPlace(place: GeocodedPlace): string {
+    const precision = isAtCityCenter(place) ? 'City only' : 'Exact spot';
+    return [precision, formatPlaceContext(place)].filter(Boolean).join(' · ');
+}
+
 /** `Portland` for `Portland-4975802|US`. */
 export function parseCityName(cityKey: string): string {
     return cityKey.replace(/(-\d{3,})?\|[A-Z]{2}$/, '');

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_CITIES } from '../fakes/geocoder';
-import { selectOption, waitForFeedPost } from '../support/cameraSteps';
+import { selectOption, takePhoto, waitForFeedPost } from '../support/cameraSteps';
 import { openComposer } from '../support/composerSteps';
 import type { Member } from '../support/factories';
 import { pressButton } from '../support/userActions';
@@ -73,7 +73,7 @@ test('the arrow buttons move the pin without a drag', async () => {
     expect(place.lon).toBe(paris.lon);
 });
 
-test('a recent place can be chosen offline', async () => {
+test('a recent place is chosen with one tap, also offline', async () => {
     const { device } = await openComposer();
     await selectParis();
     await pressButton('Use this place');
@@ -81,12 +81,24 @@ test('a recent place can be chosen offline', async () => {
     device.network.setOnline(false);
 
     await openPicker();
-    await pressButton('Paris, Île-de-France, France');
-    await pressButton('Use this place');
+    await pressButton('Paris, City only · Île-de-France, France');
 
     expect(
         await screen.findByLabelText('Paris, France, Friends see only the city'),
     ).toBeOnTheScreen();
+});
+
+test('a new post does not inherit the place of one whose items were removed', async () => {
+    const { member, relaunch } = await openComposer();
+    await selectParis();
+    await pressButton('Use this place');
+    await pressButton('Remove photo 1');
+
+    await relaunch('/camera');
+    await takePhoto();
+    await pressButton('Next');
+
+    expect((await sharePost(member)).place).toBeNull();
 });
 
 describe('"City only"', () => {

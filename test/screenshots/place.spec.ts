@@ -1,3 +1,4 @@
+import { selectOption } from '../playwright/cameraSteps';
 import { composePost } from '../playwright/composerSteps';
 import type { Phone } from '../playwright/phone';
 import { expect, getDemoMediaPath, saveScreenshots, test as baseTest } from './fixtures';
@@ -12,10 +13,6 @@ const test = baseTest.extend<{ phone: Phone }>({
         await runTest(phone);
     },
 });
-
-function selectOption({ page }: Phone, name: string | RegExp) {
-    return page.getByRole('radio', { name }).click();
-}
 
 function searchPlaces({ page }: Phone, text: string) {
     return page.getByLabel('Search cities and towns').fill(text);
@@ -73,7 +70,7 @@ test('current location', async ({ phone }) => {
     await saveState(phone, 'field-current', 'Barcelona, Spain');
 
     await phone.pressButton(/^Barcelona, Spain/);
-    await selectOption(phone, /^City only/);
+    await selectOption(phone, 'City only');
     await saveScreenshots(phone, 'adjust-city-only');
 });
 

@@ -18,7 +18,7 @@ interface LocationFieldProps {
     /** Can be called seconds after the render that passed it. */
     onChange(place: PlaceInput | null): void;
     /** `value` is outdated while the current location is being read, so the form should wait. */
-    onLocatingChange?(isLocating: boolean): void;
+    onLocatingChange(isLocating: boolean): void;
 }
 
 export function LocationField(props: LocationFieldProps): ReactElement {
@@ -40,13 +40,13 @@ export function LocationField(props: LocationFieldProps): ReactElement {
 
     async function selectCurrentLocation(): Promise<void> {
         if (isLocating) return;
-        onLocatingChange?.(true);
+        onLocatingChange(true);
         const result = await requestLocation();
         if (result.status === 'found') {
             onChange({ ...result.coordinates, name: '', source: 'current' });
         }
         if (result.status === 'failed') announceFailure(LOCATION_FAILURE_MESSAGES[result.failure]);
-        onLocatingChange?.(false);
+        onLocatingChange(false);
     }
 
     function openPicker(initialPlace: PlaceInput | null): void {
@@ -69,7 +69,10 @@ export function LocationField(props: LocationFieldProps): ReactElement {
     return (
         <View>
             <SectionTitle title="Location" />
-            <View role="radiogroup" style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2 px-5 py-1`}>
+            <View
+                role="radiogroup"
+                aria-label="Location"
+                style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2 px-5 py-1`}>
                 <Chip
                     label="Current location"
                     isSelected={source === 'current'}

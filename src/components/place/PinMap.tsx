@@ -77,6 +77,8 @@ export function PinMap(props: PinMapProps): ReactElement {
                 onViewportChange={handleViewportChange}
             />
             <View
+                // A flattened view would let touches through to the locked map.
+                collapsable={false}
                 style={[
                     tw`absolute inset-0 items-center justify-center`,
                     !isLocked && tw`pointer-events-none`,

@@ -5,7 +5,6 @@ import { cacheGeocodedPlace } from '@/api/places';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Header } from '@/components/ui/Header';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/contexts/ServicesContext';
@@ -46,7 +45,6 @@ export function PlaceEditor({ initialPlace, onSubmit }: PlaceEditorProps): React
     return (
         <Screen>
             <Header title="Adjust place" />
-            <OfflineBanner />
             <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"

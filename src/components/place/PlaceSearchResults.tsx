@@ -2,8 +2,10 @@ import type { GeocodedPlace } from '@pinfolk/contract';
 import type { ReactElement } from 'react';
 import { usePlaceSearchQuery } from '@/api/places';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { PlaceResultRow } from './PlaceResultRow';
+import { formatPlaceContext } from '@/lib/places';
 
 interface PlaceSearchResultsProps {
     searchText: string;
@@ -30,11 +32,12 @@ export function PlaceSearchResults({
     return (
         <>
             {query.data.map((place) => (
-                <PlaceResultRow
+                <ListRow
                     key={[place.name, place.lat, place.lon].join()}
-                    place={place}
-                    icon="location-outline"
-                    onSelect={onSelect}
+                    leading={<IconTile icon="location-outline" />}
+                    title={place.name}
+                    subtitle={formatPlaceContext(place)}
+                    onPress={() => onSelect(place)}
                 />
             ))}
         </>

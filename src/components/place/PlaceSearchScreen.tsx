@@ -13,6 +13,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { CurrentLocationRow } from './CurrentLocationRow';
+import { finishPlacePicker } from './finishPlacePicker';
 import { PlaceSearchResults } from './PlaceSearchResults';
 import { RecentPlaces } from './RecentPlaces';
 
@@ -39,6 +40,17 @@ export function PlaceSearchScreen(): ReactElement {
         adjustPlace({ ...place, source: 'search' });
     }
 
+    /** A recent place was adjusted when it was first used. */
+    function selectRecentPlace(place: GeocodedPlace): void {
+        const { name, lat, lon } = place;
+        cacheGeocodedPlace(queryClient, place);
+        finishPlacePicker(
+            placePickerStore,
+            { name, lat, lon, source: 'search' },
+            { screenCount: 1 },
+        );
+    }
+
     return (
         <Screen>
             <Header title="Choose place" />
@@ -51,7 +63,7 @@ export function PlaceSearchScreen(): ReactElement {
                     onChangeText={setInputText}
                 />
             </View>
-            <FormScrollView contentContainerStyle={{ paddingBottom }}>
+            <FormScrollView keyboardDismissMode="on-drag" contentContainerStyle={{ paddingBottom }}>
                 {searchText === '' ? (
                     <>
                         <CurrentLocationRow
@@ -59,7 +71,7 @@ export function PlaceSearchScreen(): ReactElement {
                                 adjustPlace({ ...coordinates, name: '', source: 'current' })
                             }
                         />
-                        <RecentPlaces onSelect={selectPlace} />
+                        <RecentPlaces onSelect={selectRecentPlace} />
                     </>
                 ) : (
                     <PlaceSearchResults searchText={debouncedSearchText} onSelect={selectPlace} />

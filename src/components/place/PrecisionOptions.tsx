@@ -17,7 +17,7 @@ export function PrecisionOptions({ form }: { form: PlaceForm }): ReactElement {
     const hasCity = Boolean(form.geocoded?.cityCenter);
 
     return (
-        <View role="radiogroup" style={tw`py-1.5`}>
+        <View role="radiogroup" aria-label="What friends see" style={tw`py-1.5`}>
             <ListRow
                 icon="location-outline"
                 title="Exact spot"

@@ -2,9 +2,11 @@ import type { GeocodedPlace } from '@pinfolk/contract';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useServices } from '@/contexts/ServicesContext';
-import { PlaceResultRow } from './PlaceResultRow';
+import { describeRecentPlace } from '@/lib/places';
 
 export function RecentPlaces({ onSelect }: { onSelect(place: GeocodedPlace): void }): ReactElement {
     const { placeHistory, placePickerStore } = useServices();
@@ -30,11 +32,12 @@ export function RecentPlaces({ onSelect }: { onSelect(place: GeocodedPlace): voi
                 }}
             />
             {places.map((place) => (
-                <PlaceResultRow
+                <ListRow
                     key={[place.name, place.cityKey].join()}
-                    place={place}
-                    icon="time-outline"
-                    onSelect={onSelect}
+                    leading={<IconTile icon="time-outline" />}
+                    title={place.name}
+                    subtitle={describeRecentPlace(place)}
+                    onPress={() => onSelect(place)}
                 />
             ))}
         </>

@@ -1,22 +1,23 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { finishPlacePicker } from '@/components/place/finishPlacePicker';
 import { PlaceEditor } from '@/components/place/PlaceEditor';
 import { useServices } from '@/contexts/ServicesContext';
 
 export default function AdjustPlaceRoute(): ReactElement {
     const { from } = useLocalSearchParams<{ from?: 'search' }>();
     const { placePickerStore } = useServices();
-    const [{ initialPlace, onPick }] = useState(placePickerStore.getState);
-    if (!initialPlace || !onPick) return <Redirect href="/" />;
+    const [{ initialPlace }] = useState(placePickerStore.getState);
+    if (!initialPlace) return <Redirect href="/" />;
 
     return (
         <PlaceEditor
             initialPlace={initialPlace}
-            onSubmit={(place) => {
-                placePickerStore.setState({ initialPlace: null, onPick: null });
-                onPick(place);
-                router.dismiss(from === 'search' ? 2 : 1);
-            }}
+            onSubmit={(place) =>
+                finishPlacePicker(placePickerStore, place, {
+                    screenCount: from === 'search' ? 2 : 1,
+                })
+            }
         />
     );
 }
