@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RootStack } from '@/components/navigation/RootStack';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useServices } from '@/contexts/ServicesContext';
 import { ThemeScope } from '@/contexts/ThemeContext';
@@ -26,9 +26,9 @@ export default function RootLayout(): ReactElement | null {
             <KeyboardProvider>
                 <QueryClientProvider client={queryClient}>
                     <ThemeScope colorScheme={colorScheme}>
-                        <BottomSheetModalProvider>
+                        <SheetHost>
                             <RootStack />
-                        </BottomSheetModalProvider>
+                        </SheetHost>
                     </ThemeScope>
                     <ThemeScope colorScheme="dark">
                         <ToastHost />

@@ -31,6 +31,8 @@ export interface ButtonProps {
     isLoading?: boolean;
     /** For a label that is ambiguous without its row, such as "Unblock". */
     accessibilityLabel?: string;
+    /** Limits how far the system's text size enlarges the label. */
+    maxFontScale?: number;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -54,7 +56,13 @@ export function Button(props: ButtonProps): ReactElement {
             ]}>
             {isLoading && <ActivityIndicator size="small" color={colors[color]} />}
             {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-            <Text variant={textVariant} weight={weight} color={color} isCentered style={tw`shrink`}>
+            <Text
+                variant={textVariant}
+                weight={weight}
+                color={color}
+                maxFontScale={props.maxFontScale}
+                isCentered
+                style={tw`shrink`}>
                 {label}
             </Text>
         </Touchable>

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldErrorProps {
     message: string;
@@ -8,9 +8,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, isOnBrand = false }: FieldErrorProps): ReactElement {
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message);
-    }, [message]);
+    useAnnouncement(message);
 
     return (
         <Text

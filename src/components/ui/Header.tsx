@@ -41,7 +41,7 @@ export function Header(props: HeaderProps): ReactElement {
                         variant="header"
                         numberOfLines={1}
                         maxFontScale={1.3}
-                        style={props.action ? tw`max-w-[46%]` : tw`shrink`}>
+                        style={tw`shrink px-1`}>
                         {title}
                     </Text>
                 )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,12 +19,14 @@ interface ListRowProps {
     selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
     hasChevron?: boolean;
     isDestructive?: boolean;
+    /** Shows a spinner, and ignores presses. */
+    isLoading?: boolean;
     onPress?(): void;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
     const { title, subtitle, icon, action, selection, onPress } = props;
-    const { tw } = useTheme();
+    const { tw, colors } = useTheme();
     const color = props.isDestructive ? 'destructive' : 'label';
     const rowStyle = tw`min-h-14 flex-1 flex-row items-center gap-3.5 py-2.5 pl-5 ${action ? 'pr-2' : 'pr-5'}`;
 
@@ -43,6 +45,7 @@ export function ListRow(props: ListRowProps): ReactElement {
                 ) : null}
             </View>
             {props.trailing}
+            {props.isLoading && <ActivityIndicator color={colors[color]} />}
             {selection && (
                 <Icon
                     name={selection.isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -61,6 +64,8 @@ export function ListRow(props: ListRowProps): ReactElement {
                     role={selection?.role ?? 'button'}
                     aria-label={subtitle ? `${title}, ${subtitle}` : title}
                     aria-checked={selection?.isSelected}
+                    aria-busy={props.isLoading}
+                    disabled={props.isLoading}
                     onPress={() => onPress()}
                     style={rowStyle}>
                     {content}

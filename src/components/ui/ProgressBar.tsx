@@ -18,7 +18,7 @@ export function ProgressBar({ percent, accessibilityLabel }: ProgressBarProps): 
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percent}
-            style={tw`h-1 overflow-hidden rounded-full bg-separator`}>
+            style={tw`h-1.5 overflow-hidden rounded-full bg-label-tertiary/30`}>
             <View style={[tw`h-full rounded-full bg-primary-text`, { width: `${percent}%` }]} />
         </View>
     );

@@ -2,12 +2,14 @@ import {
     BottomSheetBackdrop,
     BottomSheetModal,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope, useTheme } from '@/contexts/ThemeContext';
 import { useAndroidBackHandler } from '@/hooks/useAndroidBackHandler';
+import { useSheetRegistration } from './SheetHost';
 
 interface SheetFrameProps {
     onClose(): void;
@@ -29,6 +31,18 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     );
 }
 
+// Screen readers stop on the library's own background and handle, as controls that do nothing.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+    return <View style={style} />;
+}
+
+function Handle(): ReactElement {
+    const { tw } = useTheme();
+    return (
+        <View style={tw`my-2.5 h-1 w-9 self-center rounded-full bg-label-tertiary opacity-50`} />
+    );
+}
+
 /**
  * A bottom sheet that is open while it is mounted: render it conditionally. The children go
  * through a portal, so they have the app's providers and this theme, but no screen context.
@@ -38,6 +52,7 @@ export function SheetFrame({ onClose, snapPoints, children }: SheetFrameProps): 
     const insets = useSafeAreaInsets();
     const modalRef = useRef<BottomSheetModal>(null);
     useAndroidBackHandler(onClose);
+    useSheetRegistration();
 
     useLayoutEffect(() => {
         const modal = modalRef.current;
@@ -63,11 +78,16 @@ export function SheetFrame({ onClose, snapPoints, children }: SheetFrameProps): 
             keyboardBlurBehavior="restore"
             enableBlurKeyboardOnGesture
             backdropComponent={Backdrop}
-            backgroundStyle={tw`rounded-t-3xl rounded-b-none bg-sheet`}
-            handleIndicatorStyle={tw`w-9 bg-label-tertiary opacity-50`}
+            backgroundComponent={Background}
+            backgroundStyle={tw`rounded-t-3xl bg-sheet`}
+            handleComponent={Handle}
             onDismiss={handleDismiss}>
             <ThemeScope colorScheme={colorScheme}>
-                <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={tw`flex-1`}>
+                <View
+                    role="dialog"
+                    collapsable={false}
+                    onAccessibilityEscape={onClose}
+                    style={tw`flex-1`}>
                     {children}
                 </View>
             </ThemeScope>

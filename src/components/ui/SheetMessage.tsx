@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { IconTile, type IconTileProps } from './IconTile';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface SheetMessageProps extends Pick<IconTileProps, 'icon' | 'tone'> {
     title: string;
@@ -12,10 +14,17 @@ export interface SheetMessageProps extends Pick<IconTileProps, 'icon' | 'tone'> 
 /** The content of a sheet that asks one question or reports one result. */
 export function SheetMessage({ icon, tone, title, message }: SheetMessageProps): ReactElement {
     const { tw } = useTheme();
+    const isCompact = useIsCompactWidth();
+    useAnnouncement(title);
+
     return (
-        <View aria-live="polite" style={tw`items-center gap-2 px-6 pt-3 pb-3`}>
-            <IconTile icon={icon} tone={tone} size={64} />
-            <Text role="heading" variant="title" isCentered style={tw`mt-2`}>
+        <View style={tw`items-center gap-2 px-6 py-3`}>
+            {!isCompact && (
+                <View style={tw`mb-2`}>
+                    <IconTile icon={icon} tone={tone} size={64} />
+                </View>
+            )}
+            <Text role="heading" variant={isCompact ? 'header' : 'title'} isCentered>
                 {title}
             </Text>
             <Text variant="caption" color="label-secondary" isCentered>

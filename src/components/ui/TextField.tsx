@@ -33,7 +33,11 @@ export function TextField(props: TextFieldProps): ReactElement {
                     {label}
                 </Text>
                 {characterLimit !== undefined && (
-                    <CharacterCounter text={props.value} maxLength={characterLimit} />
+                    <CharacterCounter
+                        text={props.value}
+                        maxLength={characterLimit}
+                        isOnBrand={isOnBrand}
+                    />
                 )}
             </View>
             <TextInput

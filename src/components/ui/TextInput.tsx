@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export interface TextInputProps extends NativeProps {
+    ref?: Ref<NativeTextInput>;
     /** Makes the enclosing sheet move above the keyboard. */
     isInSheet?: boolean;
 }

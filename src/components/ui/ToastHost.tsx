@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ANIMATION_DURATION_MS } from '@/constants/motion';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Button } from './Button';
@@ -46,7 +47,11 @@ export function ToastHost(): ReactElement | null {
                 entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
                 style={tw`elevated min-h-12 max-w-full flex-row items-center gap-2.5 rounded-2xl bg-separator px-4 py-1.5`}>
                 <Icon size={20} {...ICONS_BY_TONE[tone]} />
-                <Text variant="caption" weight="semibold" style={tw`shrink py-1.5`}>
+                <Text
+                    variant="caption"
+                    weight="semibold"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    style={tw`shrink py-1.5`}>
                     {message}
                 </Text>
                 {action && (
@@ -54,6 +59,7 @@ export function ToastHost(): ReactElement | null {
                         label={action.label}
                         variant="plain"
                         size="small"
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         style={tw`-mr-2.5`}
                         onPress={() => {
                             dismissToast();
