@@ -6,6 +6,12 @@ import { TextInput } from '@/components/ui/TextInput';
 import { useTheme } from '@/contexts/ThemeContext';
 import { extractSignInCode } from '@/lib/signInCode';
 
+/**
+ * iOS ignores touches below an opacity of 0.01, and `caretHidden` removes Android's Paste menu.
+ * The text is tiny so that a tap on any box leaves the caret after the last digit.
+ */
+const HIDDEN_INPUT_STYLE = { opacity: 0.02, fontSize: 1 };
+
 interface CodeInputProps {
     code: string;
     hasError: boolean;
@@ -34,12 +40,11 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps): Rea
                 aria-label="Sign-in code"
                 value={code}
                 autoFocus
-                caretHidden
                 inputMode="numeric"
-                autoComplete="one-time-code"
+                autoComplete="email-otp"
+                textContentType="oneTimeCode"
                 onChangeText={(text) => onChangeCode(extractSignInCode(text, code))}
-                // iOS ignores touches on a view whose opacity is below 0.01.
-                style={[tw`absolute inset-0 text-transparent`, { opacity: 0.02 }]}
+                style={[tw`absolute inset-0 text-transparent`, HIDDEN_INPUT_STYLE]}
             />
         </View>
     );
