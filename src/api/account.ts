@@ -6,11 +6,11 @@ import { INLINE_ERROR_OPTIONS } from './queryClient';
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
     const { api, sessionManager, toastStore } = useServices();
     return useMutation({
-        mutationFn: () => api.request('DELETE', '/me'),
-        onSuccess: async () => {
-            await sessionManager.endSession('signOut');
-            toastStore.getState().showToast({ message: 'Your account was deleted.' });
-        },
+        mutationFn: () => sessionManager.signOut(() => api.request('DELETE', '/me')),
+        onSuccess: () =>
+            toastStore
+                .getState()
+                .showToast({ message: 'Your account was deleted.', isOverHeader: true }),
     });
 }
 

@@ -28,18 +28,15 @@ export function useVerifyCodeMutation(): UseMutationResult<void, Error, VerifyCo
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
     const { api, sessionManager } = useServices();
     return useMutation({
-        mutationFn: async () => {
-            // Signing out must also work offline; the only copy of the token is deleted either way.
-            await api.request('DELETE', '/auth/session').catch(noop);
-            await sessionManager.endSession('signOut');
-        },
+        // Signing out must also work offline; the only copy of the token is deleted either way.
+        mutationFn: () =>
+            sessionManager.signOut(() => api.request('DELETE', '/auth/session').catch(noop)),
     });
 }
 
 export function useSignOutEverywhereMutation(): UseMutationResult<void, Error, void> {
     const { api, sessionManager } = useServices();
     return useMutation({
-        mutationFn: () => api.request('DELETE', '/auth/sessions'),
-        onSuccess: () => sessionManager.endSession('signOut'),
+        mutationFn: () => sessionManager.signOut(() => api.request('DELETE', '/auth/sessions')),
     });
 }

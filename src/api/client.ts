@@ -43,7 +43,7 @@ interface ApiClientDependencies {
     device: Pick<DeviceServices, 'apiUrl' | 'fetch' | 'files'>;
     sessionStore: SessionStore;
     connectivityStore: ConnectivityStore;
-    onSessionRejected(): void;
+    onSessionRejected(error: unknown): void;
 }
 
 export function createApiClient(dependencies: ApiClientDependencies): ApiClient {
@@ -91,7 +91,7 @@ export function createApiClient(dependencies: ApiClientDependencies): ApiClient 
         const isOutage =
             error instanceof ConnectionError || hasErrorCode(error, 'database_unavailable');
         connectivityStore.setState({ isServerReachable: !isOutage });
-        if (hasErrorCode(error, 'session_invalid')) onSessionRejected();
+        if (hasErrorCode(error, 'session_invalid')) onSessionRejected(error);
     }
 
     return {

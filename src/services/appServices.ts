@@ -35,6 +35,8 @@ export interface AppServices extends DraftServices {
     commentDraftStore: CommentDraftStore;
     soundStore: SoundStore;
     playerAllocator: PlayerAllocator;
+    /** Deletes the cached responses, from memory and from storage. */
+    clearQueryCache(): Promise<void>;
     /** Restores the session and starts the background work. Returns the function that stops it. */
     start(): () => void;
 }
@@ -53,7 +55,7 @@ export function createAppServices(device: DeviceServices): AppServices {
         device,
         sessionStore,
         connectivityStore,
-        onSessionRejected: () => void sessionManager.endSession('rejected'),
+        onSessionRejected: (error) => sessionManager.handleRejection(error),
     });
     const queryClient = createQueryClient(toastStore);
     const queryPersistence = createQueryPersistence(queryClient);
@@ -69,6 +71,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     const sessionManager = createSessionManager({
         secureStorage: device.secureStorage,
         sessionStore,
+        toastStore,
         accountResources: [
             queryPersistence,
             draftPersistence,
@@ -94,6 +97,7 @@ export function createAppServices(device: DeviceServices): AppServices {
         inviteStore,
         placePickerStore,
         placeHistory,
+        clearQueryCache: queryPersistence.close,
         start() {
             void sessionManager.restoreSession();
             const stopFunctions = [

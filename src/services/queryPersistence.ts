@@ -11,6 +11,7 @@ const MAX_CACHE_AGE_MS = milliseconds({ days: 30 });
 const CACHE_VERSION = 1;
 
 interface QueryPersistence extends AccountResource {
+    close(): Promise<void>;
     /** Stops writing, and keeps what is stored. */
     stop(): void;
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { PROFILE_QUERY_KEY } from '@/api/profile';
 import { createFakeDevice } from '../fakes/device/fakeDevice';
 import { createLocalPhoto } from '../fakes/device/localMedia';
 import { createFriends, createGroup, createMember, createPost, signIn } from '../support/factories';
@@ -84,6 +85,30 @@ test('Sign out asks first when a draft is unsent', async () => {
     expect(device.dialogs.confirm.mock.lastCall?.[0].message).toContain('1 unsent draft');
 });
 
+test.each(['Sign out', 'Delete account'])(
+    '%s deletes the drafts when the session is already revoked',
+    async (action) => {
+        const { member, device, services } = await openSettings();
+        await services.composer.addMedia([await createLocalPhoto()]);
+        await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+        await member.request('DELETE', '/auth/sessions');
+
+        await pressButton(action);
+
+        await waitFor(() => expect(device.files.listDocumentFiles()).toEqual([]));
+    },
+);
+
+test('a failed Delete account keeps the session', async () => {
+    const { device, services } = await openSettings();
+    device.network.dropRequests('DELETE /me');
+
+    await pressButton('Delete account');
+
+    await screen.findByText("Can't connect, try again");
+    expect(services.sessionStore.getState().session).not.toBeNull();
+});
+
 test('Sign out everywhere revokes the sessions of other devices', async () => {
     const { member } = await openSettings();
     const otherSession = await signIn(testApi, member.email);
@@ -134,9 +159,12 @@ test('an edited name shows on Me', async () => {
 });
 
 describe('a render error', () => {
-    async function crashApp() {
+    beforeEach(() => {
         // React logs each error that a boundary catches.
         jest.spyOn(console, 'error').mockImplementation(() => {});
+    });
+
+    async function crashApp() {
         const device = createFakeDevice();
         device.camera.QrScannerView = () => {
             throw new TypeError('cannot render "Our new house" by gran@example.com');
@@ -161,5 +189,16 @@ describe('a render error', () => {
         await pressButton('Restart Pinfolk');
 
         expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
+    });
+
+    test('that a cached response causes does not repeat after a restart', async () => {
+        const { services } = await renderApp({ member: await createMember(testApi), url: '/me' });
+        await screen.findByRole('heading', { name: 'Ana' });
+        services.queryClient.setQueryData(PROFILE_QUERY_KEY, {});
+
+        await pressButton('Restart Pinfolk');
+        await pressTab('Me');
+
+        expect(await screen.findByRole('heading', { name: 'Ana' })).toBeOnTheScreen();
     });
 });

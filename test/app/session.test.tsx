@@ -45,6 +45,15 @@ test('signs out when our server answers 401', async () => {
     expect(device.secureStorage.items.size).toBe(0);
 });
 
+test('explains a sign-out that the server caused', async () => {
+    const member = await createMember(testApi);
+    await member.request('DELETE', '/auth/sessions');
+
+    await renderApp({ member });
+
+    expect(await screen.findByText('You were signed out. Please sign in again.')).toBeOnTheScreen();
+});
+
 test('discards a token that the keychain kept through a reinstall', async () => {
     const { device, relaunch } = await renderApp({ member: await createMember(testApi) });
 
