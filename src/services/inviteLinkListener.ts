@@ -6,7 +6,10 @@ import type { InviteStore } from '@/stores/inviteStore';
 export function startInviteLinkListener(inviteStore: InviteStore): () => void {
     function handleUrl(url: string | null): void {
         const pendingToken = parseInviteToken(url ?? '');
-        if (pendingToken !== null) inviteStore.setState({ pendingToken });
+        if (pendingToken === null) return;
+        inviteStore.setState({ pendingToken });
+        // expo-linking keeps the last link for the life of the process, which can mount the app again.
+        Linking.clearInitialURL();
     }
 
     handleUrl(Linking.getLinkingURL());

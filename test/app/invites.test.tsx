@@ -1,5 +1,7 @@
 import { buildFollowLink } from '@pinfolk/contract';
 import { screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeDevice } from '../fakes/device/fakeDevice';
 import { createLocalPhoto } from '../fakes/device/localMedia';
 import {
@@ -15,7 +17,7 @@ import { openLink } from '../support/systemEvents';
 import { testApi } from '../support/testApi';
 import { pressButton } from '../support/userActions';
 
-const CONFIRMATION_TITLE = 'Follow the person who invited you?';
+const CONFIRMATION_TITLE = 'Follow the sender?';
 
 async function createInvite() {
     const inviter = await createMember(testApi, 'Ana');
@@ -53,6 +55,15 @@ describe('Scan QR', () => {
         await scanQrCode(device, buildFollowLink(await getInviteToken(member)));
 
         expect(await screen.findByText("That's your own code.")).toBeOnTheScreen();
+    });
+
+    test('announces the result to screen readers', async () => {
+        const { device, link } = await openScanner();
+        const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+        await scanQrCode(device, link);
+
+        await waitFor(() => expect(announce).toHaveBeenCalledWith('Request sent'));
     });
 
     test('rejects a code that its owner has refreshed', async () => {
@@ -129,6 +140,23 @@ describe('an invite link', () => {
 
         await waitFor(() => expect(screen.queryByText(CONFIRMATION_TITLE)).not.toBeOnTheScreen());
         expect(device.network.getRequests('POST /follow')).toEqual([]);
+    });
+
+    test('is not left for the next mount of the app to read', async () => {
+        const { member, link } = await createInvite();
+
+        await renderApp({ member, url: link });
+
+        await screen.findByText(CONFIRMATION_TITLE);
+        expect(getLinkingURL()).toBeNull();
+    });
+
+    test('is mentioned on Sign-in', async () => {
+        const { link } = await createInvite();
+
+        await renderApp({ url: link });
+
+        expect(await screen.findByText('Sign in to accept your invite.')).toBeOnTheScreen();
     });
 
     test('survives a restart, Sign-in and Profile Setup', async () => {

@@ -15,6 +15,7 @@ jest.mock('expo-linking', () => ({
     ...jest.requireActual('expo-linking'),
     createURL: (path: string) => `app://${path}`,
     getLinkingURL: jest.fn(() => null),
+    clearInitialURL: jest.fn(),
 }));
 
 // FlashList's own jestSetup.js mocks the same module, but also leaves `FlashList` undefined.

@@ -1,5 +1,11 @@
 import { buildFollowLink } from '@pinfolk/contract';
-import { createMember, getInviteToken } from '../support/factories';
+import { completeProfileSetup, completeSignIn } from '../playwright/signInSteps';
+import {
+    createFollow,
+    createMember,
+    createUniqueEmail,
+    getInviteToken,
+} from '../support/factories';
 import { expect, getDemoMediaPath, saveScreenshots, test } from './fixtures';
 
 test('my qr', async ({ openApp, members }) => {
@@ -18,6 +24,14 @@ test('my qr', async ({ openApp, members }) => {
     releaseRequests();
     await expect(page.getByLabel('Your QR code')).toBeVisible();
     await saveScreenshots(phone, 'my-qr');
+});
+
+test('my qr with a new request', async ({ openApp, members, api }) => {
+    const phone = await openApp({ member: members.maxi, path: '/my-qr' });
+    await expect(phone.page.getByLabel('Your QR code')).toBeVisible();
+    await createFollow(await createMember(api, 'Александра Константинопольская'), members.maxi);
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+    await saveScreenshots(phone, 'my-qr-request');
 });
 
 test('scan results', async ({ openApp, members }) => {
@@ -65,10 +79,23 @@ for (const camera of ['undetermined', 'denied'] as const) {
     });
 }
 
+test('invite page', async ({ openApp, members, api }) => {
+    const phone = await openApp();
+    await phone.page.goto(`${api.url}/invite/${await getInviteToken(members.elena)}`);
+    await saveScreenshots(phone, 'web-page');
+
+    await phone.page.goto(`${api.url}/invite/truncated`);
+    await saveScreenshots(phone, 'web-page-incomplete');
+});
+
 test('invite link', async ({ openApp, members, api }) => {
-    const token = await getInviteToken(members.elena);
-    const phone = await openApp({ member: await createMember(api), path: `/invite/${token}` });
-    await expect(phone.page.getByText('Follow the person who invited you?')).toBeVisible();
+    const phone = await openApp({ path: `/invite/${await getInviteToken(members.elena)}` });
+    await expect(phone.page.getByText('Sign in to accept your invite.')).toBeVisible();
+    await saveScreenshots(phone, 'link-sign-in');
+
+    await completeSignIn(phone, api, createUniqueEmail());
+    await completeProfileSetup(phone, 'Gran');
+    await expect(phone.page.getByText('Follow the sender?')).toBeVisible();
     await saveScreenshots(phone, 'link-confirmation');
 
     await phone.pressButton('Follow');

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { EventEmitter } from 'node:events';
 import { AppState, BackHandler, Linking, type AppStateStatus } from 'react-native';
 
@@ -28,6 +28,9 @@ export function setAppState(appState: AppStateStatus) {
 export function setInitialLink(url: string | null) {
     jest.mocked(getLinkingURL).mockReturnValue(url);
     jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+    jest.mocked(clearInitialURL).mockImplementation(() => {
+        jest.mocked(getLinkingURL).mockReturnValue(null);
+    });
 }
 
 /** Delivers a link to the running app. */

@@ -10,7 +10,7 @@ const MESSAGES_BY_STATUS: Record<FollowResponse['status'], SheetMessageProps> = 
         tone: 'primary',
         title: 'Request sent',
         message:
-            "Once they follow back, you'll see each other's posts, earlier ones too. You can cancel in Requests.",
+            "Once they follow back, you'll see each other's posts, earlier ones too. You can cancel it under Friends.",
     },
     friends: {
         icon: 'people',
@@ -26,7 +26,7 @@ function describeFailure(error: Error | null): SheetMessageProps {
         return { icon: 'person', title, message: 'Show it to a friend, or use theirs.' };
     }
     if (hasErrorCode(error, 'invite_invalid')) {
-        const message = 'Ask your friend to open My QR for a new one.';
+        const message = 'Ask your friend for a new code or invite link.';
         return { icon: 'time-outline', tone: 'destructive', title, message };
     }
     if (error instanceof ConnectionError) {

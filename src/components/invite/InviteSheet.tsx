@@ -38,8 +38,8 @@ export function InviteSheet({ token, onClose }: InviteSheetProps): ReactElement 
                 <SheetMessage
                     icon="person-add"
                     tone="primary"
-                    title="Follow the person who invited you?"
-                    message="They'll see your name and photo. Once they follow back, they'll see your posts, earlier ones too. Only follow if you know who sent the link."
+                    title="Follow the sender?"
+                    message="Only if you know who sent this invite. They'll see your name and photo and, once they follow back, your posts, earlier ones too."
                 />
             )}
         </Sheet>

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
@@ -64,6 +65,7 @@ export function ScanScreen(): ReactElement {
                     icon="images-outline"
                     variant="translucent"
                     size="medium"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     onPress={scan.scanSavedImage}
                     style={tw`grow px-2`}
                 />
@@ -72,6 +74,7 @@ export function ScanScreen(): ReactElement {
                     icon="qr-code-outline"
                     variant="translucent"
                     size="medium"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     onPress={() => router.replace('/my-qr')}
                     style={tw`grow px-2`}
                 />

@@ -23,7 +23,7 @@ export function useNewRequestToast(): void {
         showToast({
             message: `${newRequest.user.displayName} follows you`,
             tone: 'success',
-            action: { label: 'View', onPress: () => router.push('/requests') },
+            action: { label: 'View', onPress: () => router.navigate('/requests') },
         });
     }, [requests, isActive, showToast]);
 }
