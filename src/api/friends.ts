@@ -3,6 +3,7 @@ import {
     friendProfileSchema,
     type Friend,
     type FriendProfile,
+    type UserSummary,
 } from '@pinfolk/contract';
 import {
     useMutation,
@@ -45,10 +46,13 @@ export function removeCachedFriend(queryClient: QueryClient, userId: string): vo
 }
 
 /** Not optimistic: a friend must not look removed while they can still see the member's posts. */
-export function useUnfollowMutation(): UseMutationResult<void, Error, string> {
-    const { api, queryClient } = useServices();
+export function useUnfollowMutation(): UseMutationResult<void, Error, UserSummary> {
+    const { api, queryClient, toastStore } = useServices();
     return useMutation({
-        mutationFn: (userId) => api.request('DELETE', `/friends/${userId}`),
-        onSuccess: (_result, userId) => removeCachedFriend(queryClient, userId),
+        mutationFn: ({ id }) => api.request('DELETE', `/friends/${id}`),
+        onSuccess: (_result, { id, displayName }) => {
+            removeCachedFriend(queryClient, id);
+            toastStore.getState().showToast({ message: `You unfollowed ${displayName}` });
+        },
     });
 }

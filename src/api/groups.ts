@@ -6,7 +6,6 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
-import { FRIENDS_QUERY_KEY } from './friends';
 import { createOptimisticUpdate } from './optimisticUpdate';
 import { INLINE_ERROR_OPTIONS, PERSISTED_QUERY_OPTIONS } from './queryClient';
 
@@ -36,8 +35,8 @@ export function useSaveGroupMutation(): UseMutationResult<Group, Error, GroupInp
                 ? api.request('POST', '/groups', { body, schema: groupSchema })
                 : api.request('PATCH', `/groups/${id}`, { body, schema: groupSchema }),
         onSuccess: () => queryClient.invalidateQueries({ queryKey: GROUPS_QUERY_KEY }),
-        // The server refuses a member who has unfollowed since the friend list was loaded.
-        onError: () => void queryClient.invalidateQueries({ queryKey: FRIENDS_QUERY_KEY }),
+        // A member may have unfollowed, or the group may have been saved and the response lost.
+        onError: () => void queryClient.invalidateQueries(),
     });
 }
 

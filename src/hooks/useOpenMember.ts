@@ -8,6 +8,6 @@ export function useOpenMember(): (memberId: string) => void {
     const userId = useUserId();
     return (memberId) => {
         if (memberId === userId) navigateToTab('/me');
-        else router.push(buildFriendHref(memberId));
+        else router.navigate(buildFriendHref(memberId));
     };
 }

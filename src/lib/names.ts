@@ -1,4 +1,4 @@
-import { splitGraphemes } from '@pinfolk/contract';
+import { normalizeSingleLineText, splitGraphemes } from '@pinfolk/contract';
 
 function splitWords(displayName: string): string[] {
     return displayName.split(/\s+/).filter((word) => word !== '');
@@ -18,6 +18,14 @@ export function getInitials(displayName: string): string {
 
 export function getFirstName(displayName: string): string {
     return splitWords(displayName)[0] ?? displayName;
+}
+
+/** True if the names differ only in case and spacing. */
+export function isSameName(name: string, otherName: string): boolean {
+    const [first, second] = [name, otherName].map((text) =>
+        normalizeSingleLineText(text).toLowerCase(),
+    );
+    return first === second;
 }
 
 function normalizeForSearch(text: string): string {

@@ -87,7 +87,7 @@ describe('groups', () => {
         await pressButton('New group');
         await pressButton('Best Friends');
         await toggleCheckbox('Ben');
-        await pressButton('Create · 1 person');
+        await pressButton('Create group');
 
         expect(
             await screen.findByRole('button', { name: 'Best Friends, 1 person' }),
@@ -99,9 +99,19 @@ describe('groups', () => {
 
         await pressButton('Family, 0 people');
         fireEvent.changeText(await screen.findByLabelText('Group name'), '  Cousins ');
-        await pressButton(/^Save/);
+        await pressButton('Save');
 
         expect(await screen.findByRole('button', { name: 'Cousins, 0 people' })).toBeOnTheScreen();
+    });
+
+    test('the name of another group is refused', async () => {
+        await openFriendsTab();
+
+        await pressButton('New group');
+        fireEvent.changeText(await screen.findByLabelText('Group name'), ' family');
+        await pressButton('Create group');
+
+        expect(await screen.findByText(/already have a group/)).toBeOnTheScreen();
     });
 
     test('a failed save keeps the typed name', async () => {
@@ -110,7 +120,7 @@ describe('groups', () => {
 
         await pressButton('Family, 0 people');
         fireEvent.changeText(await screen.findByLabelText('Group name'), 'Cousins');
-        await pressButton(/^Save/);
+        await pressButton('Save');
 
         await screen.findByText("Can't connect, try again");
         expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Cousins');
@@ -180,7 +190,42 @@ test('the name filter hides the friends who do not match', async () => {
     expect(screen.queryByText('Ben')).not.toBeOnTheScreen();
 });
 
+test('a sheet hides the screen behind it from screen readers', async () => {
+    const { author } = await createFriends(testApi);
+    await renderApp({ member: author, url: '/friends' });
+
+    await pressButton('Options for Ben');
+
+    await screen.findByRole('button', { name: 'Unfollow' });
+    expect(screen.queryByRole('tab', { name: 'Feed' })).not.toBeOnTheScreen();
+});
+
 describe("a friend's page", () => {
+    test('opens once on a double tap', async () => {
+        const { author } = await createFriends(testApi);
+        const { getPathname } = await renderApp({ member: author, url: '/friends' });
+        const row = await screen.findByRole('button', { name: 'Ben' });
+
+        fireEvent.press(row);
+        fireEvent.press(row);
+        await screen.findByText(/^Friends since/);
+        await pressButton('Back');
+
+        await waitFor(() => expect(getPathname()).toBe('/friends'));
+    });
+
+    test.each(['Unfollow', 'Block'])('closes after %s', async (action) => {
+        const { author } = await createFriends(testApi);
+        await renderApp({ member: author, url: '/friends' });
+        await pressButton('Ben');
+        await screen.findByText(/^Friends since/);
+
+        await pressButton('Options for Ben');
+        await pressButton(action);
+
+        expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
+    });
+
     test('shows only the posts that the viewer may see', async () => {
         const { author, friend } = await createFriends(testApi);
         await createPost(author);

@@ -50,7 +50,7 @@ test('new group', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'list-no-groups');
 
     await phone.pressButton('New group');
-    await phone.pressButton(/^Create/);
+    await phone.pressButton('Create group');
     await saveScreenshots(phone, 'group-new-invalid');
 });
 
@@ -60,7 +60,7 @@ test('edit group', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'group-edit');
 
     await phone.network.dropRequests('PATCH /groups/*');
-    await phone.pressButton(/^Save/);
+    await phone.pressButton('Save');
     await saveScreenshots(phone, 'group-save-failed');
 
     await phone.pressButton('Delete group');
@@ -72,6 +72,9 @@ test('requests', async ({ openApp, members, api }) => {
     const phone = await openApp({ member: members.elena, path: '/requests' });
     await expect(phone.page.getByText('Amir Khan')).toBeVisible();
     await saveScreenshots(phone, 'requests');
+
+    await phone.page.getByText('Cancel', { exact: true }).scrollIntoViewIfNeeded();
+    await saveScreenshots(phone, 'requests-sent');
 
     await phone.pressButton(/^Cancel the request/);
     await phone.pressButton('Ignore Priya Nair');

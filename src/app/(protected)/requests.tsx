@@ -23,7 +23,7 @@ export default function RequestsScreen(): ReactElement {
                 <>
                     <SectionTitle title="Received" />
                     <SectionNote>
-                        Anyone you follow back sees your posts for all friends, earlier ones too.
+                        Follow back to become friends. They then see your posts, earlier ones too.
                     </SectionNote>
                     {requests.map((request) => (
                         <RequestRow key={request.user.id} request={request} />

@@ -34,7 +34,7 @@ export function FriendRow({ friend, groups, onOpenOptions }: FriendRowProps): Re
                     style={tw`-mr-3`}
                 />
             }
-            onPress={() => router.push(buildFriendHref(friend.id))}
+            onPress={() => router.navigate(buildFriendHref(friend.id))}
         />
     );
 }

@@ -2,50 +2,34 @@ import type { UserSummary } from '@pinfolk/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useUnfollowMutation } from '@/api/friends';
 import { useGroupsQuery, useSetMembershipMutation } from '@/api/groups';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionNote } from '@/components/ui/SectionNote';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
-import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useConfirmBlock } from '@/hooks/useConfirmBlock';
 import { getFirstName } from '@/lib/names';
+import { FriendRemovalRows } from './FriendRemovalRows';
 
 interface FriendSheetProps {
     friend: UserSummary;
     onClose(): void;
+    /** Called in place of `onClose` after an unfollow or a block. */
+    onRemoved?(): void;
 }
 
-export function FriendSheet({ friend, onClose }: FriendSheetProps): ReactElement {
+export function FriendSheet({
+    friend,
+    onClose,
+    onRemoved = onClose,
+}: FriendSheetProps): ReactElement {
     const { tw } = useTheme();
-    const { dialogs } = useServices().device;
     const { data: groups = [] } = useGroupsQuery();
     const setMembership = useSetMembershipMutation();
-    const unfollow = useUnfollowMutation();
-    const confirmBlock = useConfirmBlock();
-
-    async function handleUnfollow(): Promise<void> {
-        const isConfirmed = await dialogs.confirm({
-            title: `Unfollow ${friend.displayName}?`,
-            message:
-                "You'll stop seeing each other's posts and leave each other's groups. To be friends again, one of you needs the other's code.",
-            confirmLabel: 'Unfollow',
-            isDestructive: true,
-        });
-        if (!isConfirmed) return;
-        unfollow.mutate(friend.id);
-        onClose();
-    }
-
-    async function handleBlock(): Promise<void> {
-        if (await confirmBlock(friend)) onClose();
-    }
 
     function openNewGroup(): void {
         onClose();
-        router.push({ pathname: '/group/new', params: { memberId: friend.id } });
+        router.navigate({ pathname: '/group/new', params: { memberId: friend.id } });
     }
 
     return (
@@ -56,7 +40,7 @@ export function FriendSheet({ friend, onClose }: FriendSheetProps): ReactElement
                     action={{ label: 'New group', onPress: openNewGroup }}
                 />
                 <SectionNote>
-                    {`In a group, ${getFirstName(friend.displayName)} also sees the posts you shared with it earlier.`}
+                    {`In a group, ${getFirstName(friend.displayName)} sees all your posts for it, earlier ones too.`}
                 </SectionNote>
                 {groups.map((group) => {
                     const isMember = group.memberIds.includes(friend.id);
@@ -64,7 +48,7 @@ export function FriendSheet({ friend, onClose }: FriendSheetProps): ReactElement
                         <ListRow
                             key={group.id}
                             title={group.name}
-                            icon="albums-outline"
+                            icon="people-outline"
                             selection={{ role: 'checkbox', isSelected: isMember }}
                             onPress={() =>
                                 setMembership.mutate({
@@ -77,13 +61,7 @@ export function FriendSheet({ friend, onClose }: FriendSheetProps): ReactElement
                     );
                 })}
             </View>
-            <ListRow
-                title="Unfollow"
-                icon="person-remove-outline"
-                isDestructive
-                onPress={handleUnfollow}
-            />
-            <ListRow title="Block" icon="ban-outline" isDestructive onPress={handleBlock} />
+            <FriendRemovalRows friend={friend} onRemoved={onRemoved} />
         </Sheet>
     );
 }

@@ -39,7 +39,7 @@ export function RequestsBanner({ requests, sentCount }: RequestsBannerProps): Re
                         />
                     }
                     hasChevron
-                    onPress={() => router.push('/requests')}
+                    onPress={() => router.navigate('/requests')}
                 />
             </View>
         </View>

@@ -5,5 +5,5 @@ import type { ButtonProps } from '@/components/ui/Button';
 export const ADD_FRIEND_ACTION: ButtonProps = {
     label: 'Add friend',
     icon: 'qr-code-outline',
-    onPress: () => router.push('/my-qr'),
+    onPress: () => router.navigate('/my-qr'),
 };

@@ -1,7 +1,7 @@
 import type { Friend, Group } from '@pinfolk/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Icon } from '@/components/ui/Icon';
 import { SectionNote } from '@/components/ui/SectionNote';
@@ -15,14 +15,13 @@ import { GroupNameSuggestions } from './GroupNameSuggestions';
 const MAX_CARD_WIDTH = 170;
 
 function GroupCard({ group, friends }: { group: Group; friends: Friend[] }): ReactElement {
-    const { tw } = useTheme();
-    const { fontScale } = useWindowDimensions();
+    const { tw, fontScale } = useTheme();
     const members = friends.filter(({ id }) => group.memberIds.includes(id));
 
     return (
         <Touchable
             aria-label={`${group.name}, ${formatPeopleCount(members.length)}`}
-            onPress={() => router.push(`/group/${group.id}`)}
+            onPress={() => router.navigate(`/group/${group.id}`)}
             style={[
                 tw`min-w-33 rounded-2xl bg-fill p-3`,
                 { maxWidth: MAX_CARD_WIDTH * fontScale },
@@ -44,26 +43,25 @@ function GroupCard({ group, friends }: { group: Group; friends: Friend[] }): Rea
     );
 }
 
-export function GroupCards({
-    groups,
-    friends,
-}: {
+interface GroupCardsProps {
     groups: Group[];
     friends: Friend[];
-}): ReactElement {
+}
+
+export function GroupCards({ groups, friends }: GroupCardsProps): ReactElement {
     const { tw } = useTheme();
     return (
         <>
             <SectionTitle
                 title="Groups"
-                action={{ label: 'New group', onPress: () => router.push('/group/new') }}
+                action={{ label: 'New group', onPress: () => router.navigate('/group/new') }}
             />
             {groups.length === 0 ? (
                 <>
                     <SectionNote>Share a post with just some of your friends.</SectionNote>
                     <GroupNameSuggestions
                         onSelect={(name) =>
-                            router.push({ pathname: '/group/new', params: { name } })
+                            router.navigate({ pathname: '/group/new', params: { name } })
                         }
                     />
                 </>

@@ -1,6 +1,6 @@
 import { MAX_GROUP_NAME_LENGTH, type Friend } from '@pinfolk/contract';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 import type { GroupInput } from '@/api/groups';
 import { FriendList } from '@/components/friends/FriendList';
 import { Avatar } from '@/components/ui/Avatar';
@@ -15,7 +15,7 @@ import { SectionNote } from '@/components/ui/SectionNote';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextField } from '@/components/ui/TextField';
 import { useTheme } from '@/contexts/ThemeContext';
-import { formatPeopleCount } from '@/lib/format';
+import { formatCount } from '@/lib/format';
 import { GroupNameSuggestions } from './GroupNameSuggestions';
 import { useGroupForm } from './useGroupForm';
 
@@ -27,6 +27,7 @@ interface GroupEditorProps {
 export function GroupEditor({ initialGroup, friends }: GroupEditorProps): ReactElement {
     const { tw } = useTheme();
     const form = useGroupForm(initialGroup, friends);
+    const nameInputRef = useRef<TextInput>(null);
     const isNew = initialGroup.id === undefined;
 
     const deleteButton = (
@@ -41,6 +42,7 @@ export function GroupEditor({ initialGroup, friends }: GroupEditorProps): ReactE
         <>
             <View style={tw`px-5 pt-5 pb-2`}>
                 <TextField
+                    ref={nameInputRef}
                     label="Group name"
                     value={form.name}
                     errorMessage={form.nameError}
@@ -51,10 +53,10 @@ export function GroupEditor({ initialGroup, friends }: GroupEditorProps): ReactE
                 />
             </View>
             {isNew && <GroupNameSuggestions onSelect={form.changeName} />}
-            <SectionTitle title="Members" />
+            <SectionTitle title={formatCount(form.memberIds.length, 'member')} />
             <SectionNote>
-                Anyone you add also sees the posts you shared with this group earlier. Only you know
-                who is in it.
+                Members see all your posts for this group, earlier ones too. Only you know who is in
+                it.
             </SectionNote>
         </>
     );
@@ -81,9 +83,10 @@ export function GroupEditor({ initialGroup, friends }: GroupEditorProps): ReactE
             <Footer>
                 {form.saveError !== undefined && <FieldError message={form.saveError} />}
                 <Button
-                    label={`${isNew ? 'Create' : 'Save'} · ${formatPeopleCount(form.memberIds.length)}`}
+                    label={isNew ? 'Create group' : 'Save'}
                     isLoading={form.isSaving}
-                    onPress={form.saveGroup}
+                    // The focus scrolls the field and its error back into view.
+                    onPress={() => form.saveGroup(() => nameInputRef.current?.focus())}
                 />
             </Footer>
         </Screen>

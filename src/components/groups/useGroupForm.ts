@@ -1,9 +1,15 @@
 import { MAX_GROUP_NAME_LENGTH, type Friend } from '@pinfolk/contract';
 import { useEffect, useState } from 'react';
-import { useDeleteGroupMutation, useSaveGroupMutation, type GroupInput } from '@/api/groups';
+import {
+    useDeleteGroupMutation,
+    useGroupsQuery,
+    useSaveGroupMutation,
+    type GroupInput,
+} from '@/api/groups';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { describeError } from '@/lib/errorMessages';
+import { isSameName } from '@/lib/names';
 import { describeNameError } from '@/lib/nameValidation';
 import { navigateBack } from '@/services/navigation';
 
@@ -15,13 +21,15 @@ interface GroupForm {
     isSaving: boolean;
     changeName(name: string): void;
     toggleMember(userId: string): void;
-    saveGroup(): void;
+    /** Calls `onInvalidName` instead of saving when it sets `nameError`. */
+    saveGroup(onInvalidName: () => void): void;
     confirmDelete(): Promise<void>;
 }
 
 /** Leaves the screen once the group is saved or deleted. */
 export function useGroupForm(initialGroup: GroupInput, friends: Friend[]): GroupForm {
     const { dialogs } = useServices().device;
+    const { data: groups = [] } = useGroupsQuery();
     const saveMutation = useSaveGroupMutation();
     const deleteMutation = useDeleteGroupMutation();
     const [name, setName] = useState(initialGroup.name);
@@ -34,6 +42,14 @@ export function useGroupForm(initialGroup: GroupInput, friends: Friend[]): Group
         .filter((id) => initialMemberIds.has(id) !== toggledIds.includes(id));
     const hasChanges = name !== initialGroup.name || toggledIds.length > 0;
     const isFinished = saveMutation.isSuccess || !deleteMutation.isIdle;
+
+    function findNameError(): string | undefined {
+        const isDuplicate = groups.some(
+            (group) => group.id !== initialGroup.id && isSameName(group.name, name),
+        );
+        if (isDuplicate) return 'You already have a group with this name.';
+        return describeNameError(name, MAX_GROUP_NAME_LENGTH);
+    }
 
     useDiscardGuard(hasChanges && !isFinished);
     useEffect(() => {
@@ -55,10 +71,11 @@ export function useGroupForm(initialGroup: GroupInput, friends: Friend[]): Group
                 ids.includes(userId) ? ids.filter((id) => id !== userId) : [...ids, userId],
             );
         },
-        saveGroup() {
-            const error = describeNameError(name, MAX_GROUP_NAME_LENGTH);
+        saveGroup(onInvalidName) {
+            const error = findNameError();
             setNameError(error);
             if (error === undefined) saveMutation.mutate({ id: initialGroup.id, name, memberIds });
+            else onInvalidName();
         },
         async confirmDelete() {
             const isConfirmed = await dialogs.confirm({
@@ -68,8 +85,9 @@ export function useGroupForm(initialGroup: GroupInput, friends: Friend[]): Group
                 confirmLabel: 'Delete',
                 isDestructive: true,
             });
-            if (isConfirmed && initialGroup.id !== undefined)
+            if (isConfirmed && initialGroup.id !== undefined) {
                 deleteMutation.mutate(initialGroup.id);
+            }
         },
     };
 }

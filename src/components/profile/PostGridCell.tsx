@@ -28,7 +28,7 @@ export function PostGridCell({ post }: { post: Post }): ReactElement {
     return (
         <Touchable
             aria-label={placeName ? `Post in ${placeName}, ${date}` : `Post, ${date}`}
-            onPress={() => router.push(buildPostHref(post.id))}
+            onPress={() => router.navigate(buildPostHref(post.id))}
             style={tw`aspect-square w-full p-px`}>
             <View style={tw`flex-1 justify-end bg-fill`}>
                 {cover && (

@@ -55,12 +55,12 @@ export default function FriendsScreen(): ReactElement {
                 <IconButton
                     icon="scan-outline"
                     accessibilityLabel="Scan QR"
-                    onPress={() => router.push('/scan')}
+                    onPress={() => router.navigate('/scan')}
                 />
                 <IconButton
                     icon="qr-code-outline"
                     accessibilityLabel="My QR"
-                    onPress={() => router.push('/my-qr')}
+                    onPress={() => router.navigate('/my-qr')}
                 />
             </View>
             <OfflineBanner style={tw`mx-5 mb-2 rounded-xl`} />

@@ -24,20 +24,20 @@ function ProfileButtons(): ReactElement {
                 label="Edit profile"
                 variant="secondary"
                 size="small"
-                onPress={() => router.push('/edit-profile')}
+                onPress={() => router.navigate('/edit-profile')}
             />
             <Button
                 label="My QR"
                 icon="qr-code-outline"
                 variant="secondary"
                 size="small"
-                onPress={() => router.push('/my-qr')}
+                onPress={() => router.navigate('/my-qr')}
             />
             {draftCount > 0 && (
                 <Button
                     label={formatCount(draftCount, 'draft')}
                     size="small"
-                    onPress={() => router.push('/drafts')}
+                    onPress={() => router.navigate('/drafts')}
                 />
             )}
         </>
@@ -60,7 +60,7 @@ export default function MeScreen(): ReactElement {
                     <IconButton
                         icon="settings-outline"
                         accessibilityLabel="Settings"
-                        onPress={() => router.push('/settings')}
+                        onPress={() => router.navigate('/settings')}
                     />
                 }
             />

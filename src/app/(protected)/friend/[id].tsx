@@ -78,7 +78,13 @@ export default function FriendScreen(): ReactElement {
                 onSelectView={setView}
                 refetchProfile={friendQuery.refetch}
             />
-            {isSheetOpen && <FriendSheet friend={friend} onClose={() => setIsSheetOpen(false)} />}
+            {isSheetOpen && (
+                <FriendSheet
+                    friend={friend}
+                    onClose={() => setIsSheetOpen(false)}
+                    onRemoved={navigateBack}
+                />
+            )}
         </Screen>
     );
 }
