@@ -49,3 +49,14 @@ test('export', async ({ openApp, members }) => {
     await expect(page.getByText('Your data is ready')).toBeVisible();
     await saveScreenshots(phone, 'export-ready');
 });
+
+test('recovery', async ({ openApp, members }) => {
+    const phone = await openApp({ member: members.elena, path: '/friends' });
+    const { page } = phone;
+    await expect(page.getByText('5 friends')).toBeVisible();
+    // Me calls this method while it renders its counts.
+    await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', null));
+    await page.getByRole('tab', { name: 'Me', exact: true }).click();
+    await expect(page.getByText('Something went wrong')).toBeVisible();
+    await saveScreenshots(phone, 'recovery');
+});

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useDeleteAccountMutation } from '@/api/account';
 import { useSignOutEverywhereMutation, useSignOutMutation } from '@/api/auth';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/contexts/ServicesContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useUnsentDraftCount } from '@/hooks/useDrafts';
 import { formatCount } from '@/lib/format';
 
 /** The rows that end the session. */
 export function AccountActions(): ReactElement {
-    const { colors } = useTheme();
     const { dialogs } = useServices().device;
     const draftCount = useUnsentDraftCount();
     const signOut = useSignOutMutation();
@@ -43,26 +40,25 @@ export function AccountActions(): ReactElement {
         if (isConfirmed) deleteAccount.mutate();
     }
 
-    const spinner = <ActivityIndicator color={colors['label-secondary']} />;
     return (
         <>
             <ListRow
                 title="Sign out"
                 icon="log-out-outline"
-                trailing={signOut.isPending && spinner}
+                isLoading={signOut.isPending}
                 onPress={handleSignOut}
             />
             <ListRow
                 title="Sign out everywhere"
                 icon="phone-portrait-outline"
-                trailing={signOutEverywhere.isPending && spinner}
+                isLoading={signOutEverywhere.isPending}
                 onPress={handleSignOutEverywhere}
             />
             <ListRow
                 title="Delete account"
                 icon="trash-outline"
                 isDestructive
-                trailing={deleteAccount.isPending && spinner}
+                isLoading={deleteAccount.isPending}
                 onPress={handleDeleteAccount}
             />
         </>

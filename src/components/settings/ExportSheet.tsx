@@ -1,19 +1,48 @@
+import type { MutationStatus } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useExportMutation } from '@/api/account';
-import { Button } from '@/components/ui/Button';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetMessage, type SheetMessageProps } from '@/components/ui/SheetMessage';
 import { useServices } from '@/contexts/ServicesContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { TransferProgress } from '@/device/files';
+import { ExportProgress } from './ExportProgress';
 
+const INITIAL_PROGRESS: TransferProgress = { transferredBytes: 0, totalBytes: null };
+
+const MESSAGES_BY_STATUS: Record<MutationStatus, SheetMessageProps> = {
+    idle: {
+        icon: 'download',
+        tone: 'primary',
+        title: 'Download my data',
+        message:
+            'One ZIP file with your photos, videos, posts, places, comments, friends and groups. It can be large, so Wi-Fi is best.',
+    },
+    pending: {
+        icon: 'download',
+        tone: 'primary',
+        title: 'Downloading',
+        message: 'Keep this open until it finishes.',
+    },
+    success: {
+        icon: 'checkmark',
+        tone: 'primary',
+        title: 'Your data is ready',
+        message: 'Save the file somewhere private. The copy in Pinfolk is temporary.',
+    },
+    error: {
+        icon: 'cloud-offline-outline',
+        tone: 'destructive',
+        title: "The download didn't finish",
+        message: 'Check your connection and free storage, then try again.',
+    },
+};
+
+/** Closing the sheet cancels the download. */
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
-    const { tw } = useTheme();
     const { sharing } = useServices().device;
     const exportData = useExportMutation();
-    const [progress, setProgress] = useState<TransferProgress | null>(null);
+    const [progress, setProgress] = useState(INITIAL_PROGRESS);
     const abortControllerRef = useRef<AbortController>(null);
 
     useEffect(() => () => abortControllerRef.current?.abort(), []);
@@ -24,70 +53,30 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
 
     function startDownload(): void {
         abortControllerRef.current = new AbortController();
-        setProgress(null);
-        exportData.mutate(
-            {
-                signal: abortControllerRef.current.signal,
-                onProgress: setProgress,
-            },
-            { onSuccess: shareArchive },
-        );
+        const { signal } = abortControllerRef.current;
+        setProgress(INITIAL_PROGRESS);
+        exportData.mutate({ signal, onProgress: setProgress }, { onSuccess: shareArchive });
     }
 
-    const totalBytes = progress?.totalBytes;
-    const percent = totalBytes ? Math.floor((100 * progress.transferredBytes) / totalBytes) : 0;
-    const messagesByStatus: Record<typeof exportData.status, SheetMessageProps> = {
-        idle: {
-            icon: 'download',
-            tone: 'primary',
-            title: 'Download my data',
-            message:
-                'One ZIP file with your photos, videos, posts, places, comments, friends and groups. It can be large, so Wi-Fi is best.',
-        },
-        pending: {
-            icon: 'download',
-            tone: 'primary',
-            title: totalBytes
-                ? `${percent}% of ${Math.ceil(totalBytes / 1_000_000)} MB`
-                : 'Preparing your file',
-            message: 'Keep this open until it finishes.',
-        },
-        success: {
-            icon: 'checkmark',
-            tone: 'primary',
-            title: 'Your data is ready',
-            message: 'Save the file somewhere private.',
-        },
-        error: {
-            icon: 'cloud-offline-outline',
-            tone: 'destructive',
-            title: "The download didn't finish",
-            message: 'Check your connection and free storage, then try again.',
-        },
-    };
-
-    const footer = exportData.isSuccess ? (
-        <Button
-            label="Save or share"
-            icon="share-outline"
-            onPress={() => shareArchive(exportData.data)}
-        />
-    ) : (
-        <Button
-            label={exportData.isError ? 'Retry' : 'Download'}
-            isLoading={exportData.isPending}
-            onPress={startDownload}
-        />
+    const mainAction: ButtonProps = exportData.isSuccess
+        ? { label: 'Save or share', onPress: () => shareArchive(exportData.data) }
+        : { label: exportData.isError ? 'Retry' : 'Download', onPress: startDownload };
+    const footer = (
+        <>
+            {!exportData.isPending && <Button {...mainAction} />}
+            <Button
+                label={exportData.isSuccess ? 'Done' : 'Cancel'}
+                variant="plain"
+                size="medium"
+                onPress={onClose}
+            />
+        </>
     );
 
     return (
         <Sheet onClose={onClose} footer={footer}>
-            <SheetMessage {...messagesByStatus[exportData.status]} />
-            {exportData.isPending && (
-                <View style={tw`px-5 py-2`}>
-                    <ProgressBar percent={percent} accessibilityLabel="Download progress" />
-                </View>
-            )}
+            <SheetMessage {...MESSAGES_BY_STATUS[exportData.status]} />
+            {exportData.isPending && <ExportProgress {...progress} />}
         </Sheet>
     );
 }

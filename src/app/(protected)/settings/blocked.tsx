@@ -2,10 +2,9 @@ import type { BlockedUser } from '@pinfolk/contract';
 import type { ReactElement } from 'react';
 import { useBlocksQuery, useUnblockUserMutation } from '@/api/blocks';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionNote } from '@/components/ui/SectionNote';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -28,18 +27,14 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
     }
 
     return (
-        <ListRow
+        <ButtonRow
             title={user.displayName}
             leading={<Avatar user={{ ...user, avatarKey: null }} />}
-            action={
-                <Button
-                    label="Unblock"
-                    accessibilityLabel={`Unblock ${user.displayName}`}
-                    variant="secondary"
-                    size="small"
-                    onPress={confirmUnblock}
-                />
-            }
+            button={{
+                label: 'Unblock',
+                accessibilityLabel: `Unblock ${user.displayName}`,
+                onPress: confirmUnblock,
+            }}
         />
     );
 }
@@ -55,7 +50,7 @@ export default function BlockedPeopleScreen(): ReactElement {
                 <EmptyState
                     icon="ban-outline"
                     title="Nobody is blocked"
-                    message="You can block someone from Friends, from Requests or from their post."
+                    message="You can block someone in Friends or in Requests, or when you report their post."
                     action={{
                         label: 'Back to Settings',
                         variant: 'secondary',

@@ -25,7 +25,7 @@ export default function SettingsScreen(): ReactElement {
                 subtitle={profile?.email}
                 leading={profile && <Avatar user={profile} />}
                 hasChevron
-                onPress={() => router.push('/edit-profile')}
+                onPress={() => router.navigate('/edit-profile')}
             />
 
             <SectionTitle title="Appearance" />
@@ -36,13 +36,13 @@ export default function SettingsScreen(): ReactElement {
                 title="Who sees what"
                 icon="shield-checkmark-outline"
                 hasChevron
-                onPress={() => router.push('/settings/privacy')}
+                onPress={() => router.navigate('/settings/privacy')}
             />
             <ListRow
                 title="Blocked people"
                 icon="ban-outline"
                 hasChevron
-                onPress={() => router.push('/settings/blocked')}
+                onPress={() => router.navigate('/settings/blocked')}
             />
             <ListRow
                 title="Download my data"
@@ -59,7 +59,7 @@ export default function SettingsScreen(): ReactElement {
                 title="Credits"
                 icon="heart-outline"
                 hasChevron
-                onPress={() => router.push('/settings/credits')}
+                onPress={() => router.navigate('/settings/credits')}
             />
             <Text variant="metadata" color="label-tertiary" isCentered style={tw`mt-2`}>
                 Pinfolk {Constants.expoConfig?.version}

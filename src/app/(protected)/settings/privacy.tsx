@@ -42,7 +42,7 @@ const TOPICS: Topic[] = [
 
 export default function PrivacyScreen(): ReactElement {
     return (
-        <ScrollScreen title="Privacy">
+        <ScrollScreen title="Who sees what">
             <TopicList topics={TOPICS} />
         </ScrollScreen>
     );
