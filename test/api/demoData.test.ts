@@ -34,6 +34,18 @@ test("fills the main member's feed with posts from several weeks", async () => {
     expect(differenceInDays(posts[0].createdAt, posts.at(-1)!.createdAt)).toBeGreaterThan(14);
 });
 
+test('the first Feed card needs at most 400 KB', async ({ annotate }) => {
+    const elena = createHttpClient(api, sessions.elena.token);
+    const [{ author, media }] = (await elena.request<PostPage>('GET', '/feed')).posts;
+    const paths = ['/feed', `/media/${media[0].key}?size=medium`];
+    if (author.avatarKey) paths.push(`/media/${author.avatarKey}?size=thumbnail`);
+
+    const { byteLength } = Buffer.concat(await Promise.all(paths.map(elena.download)));
+
+    await annotate(`${byteLength} bytes`);
+    expect(byteLength).toBeLessThanOrEqual(400_000);
+});
+
 test('changes nothing when it runs again', async () => {
     const expectedRows = await readSeededRows();
 

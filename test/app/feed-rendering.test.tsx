@@ -1,16 +1,20 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { PAGE_SIZE } from '@pinfolk/contract';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createFriends, createMember, createPost, uploadVideo } from '../support/factories';
 import {
     createDeviceWithFeed,
     mockFullScreenCards,
     readPersistedCache,
     scrollToCard,
-    scrollToPost,
 } from '../support/feedSteps';
 import { buildPosts } from '../support/postFixtures';
 import { renderApp } from '../support/renderApp';
 import { testApi } from '../support/testApi';
 import { pressButton } from '../support/userActions';
+
+/** FlashList mounts cards by the scroll velocity, until no event has arrived for this long. */
+const SCROLL_END_TIMEOUT_MS = 100;
 
 /** The ids of the posts in whose card any component has rendered. */
 const mockRenderedPostIds = new Set<string>();
@@ -37,6 +41,12 @@ async function countRenderedCards(action: () => unknown) {
     return mockRenderedPostIds.size;
 }
 
+async function swipeToCard(index: number) {
+    await scrollToCard(index);
+    // Timers of equal duration fire in order, so FlashList's has fired by then, under any load.
+    await act(() => sleep(SCROLL_END_TIMEOUT_MS));
+}
+
 /** Shows `Post 5`, a video, among nine photo posts. */
 async function renderFeedAtVideo() {
     const { author, friend } = await createFriends(testApi);
@@ -44,36 +54,37 @@ async function renderFeedAtVideo() {
         const media = index === 5 ? [await uploadVideo(author)] : undefined;
         await createPost(author, { caption: `Post ${index}`, media });
     }
-    const { device } = await renderApp({ member: friend });
+    const app = await renderApp({ member: friend });
     await screen.findByText('Post 9');
-    for (const index of [1, 2, 3, 4]) await scrollToCard(index);
-    await screen.findByTestId('video-view');
-    return device;
+    await waitFor(() => expect(app.services.queryClient.isFetching()).toBe(0));
+    for (const index of [1, 2, 3, 4]) await swipeToCard(index);
+    await waitFor(() => expect(app.device.video.getLoadedPlayer().isPlaying).toBe(true));
+    return app;
 }
 
-test('a swipe renders at most 3 cards', async () => {
+test('a swipe renders 3 cards', async () => {
     await renderFeedAtVideo();
 
-    const cardCount = await countRenderedCards(() => scrollToCard(5));
+    const cardCount = await countRenderedCards(() => swipeToCard(5));
 
     expect(screen.getByText('Post 4')).toBeOnTheScreen();
-    expect(cardCount).toBeLessThanOrEqual(3);
+    expect(cardCount).toBe(3);
 });
 
 test('a like renders 1 card', async () => {
-    const { network } = await renderFeedAtVideo();
+    const { queryClient } = (await renderFeedAtVideo()).services;
 
     const cardCount = await countRenderedCards(async () => {
         await pressButton('Like, 0 likes');
         await screen.findByRole('button', { name: 'Unlike, 1 like' });
-        await waitFor(() => expect(network.getRequests('PUT')).toHaveLength(1));
+        await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     });
 
     expect(cardCount).toBe(1);
 });
 
 test('playback progress renders no card', async () => {
-    const player = (await renderFeedAtVideo()).video.getLoadedPlayer();
+    const player = (await renderFeedAtVideo()).device.video.getLoadedPlayer();
 
     const cardCount = await countRenderedCards(() => player.advanceBy(10_000));
 
@@ -81,19 +92,23 @@ test('playback progress renders no card', async () => {
     expect(cardCount).toBe(0);
 });
 
-test('mounted cards and the persisted cache are bounded after 1,000 posts', async () => {
+test('scrolling through 1,000 posts leaves 3 cards mounted and 37 KB persisted', async () => {
     const member = await createMember(testApi);
     const posts = buildPosts(1_000, { authorId: member.id });
-    await renderApp({ member, device: createDeviceWithFeed(() => posts).device });
+    const { device } = createDeviceWithFeed(() => posts);
+    const { services } = await renderApp({ member, device });
     await screen.findByText('Post 1000');
 
-    for (let index = 19; index < posts.length; index += 20) {
-        await scrollToPost(index, posts[index].caption);
+    for (let index = PAGE_SIZE - 1; index < posts.length; index += PAGE_SIZE) {
+        await swipeToCard(index);
+        await screen.findByText(posts[index].caption);
+        await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
     }
 
     const mountedCards = screen.getAllByText(/^Post \d+$/, { includeHiddenElements: true });
-    expect(mountedCards.length).toBeLessThanOrEqual(8);
-    await waitFor(async () =>
-        expect((await readPersistedCache()).match(/"Post \d+"/g)).toHaveLength(60),
-    );
+    const persistedKilobytes = Math.round(Buffer.byteLength(await readPersistedCache()) / 1000);
+    expect({ mountedCardCount: mountedCards.length, persistedKilobytes }).toEqual({
+        mountedCardCount: 3,
+        persistedKilobytes: 37,
+    });
 });
