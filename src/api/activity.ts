@@ -8,7 +8,7 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
-import { INLINE_ERROR_OPTIONS } from './queryClient';
+import { EPHEMERAL_QUERY_OPTIONS, INLINE_ERROR_OPTIONS } from './queryClient';
 
 export const UNREAD_ACTIVITY_QUERY_KEY = ['hasUnreadActivity'] as const;
 
@@ -29,8 +29,8 @@ export function useHasUnreadActivityQuery(): UseQueryResult<boolean> {
 export function useActivityQuery(): UseInfiniteQueryResult<ActivityItem[]> {
     const { api } = useServices();
     return useInfiniteQuery({
+        ...EPHEMERAL_QUERY_OPTIONS,
         queryKey: ['activity'],
-        gcTime: 0,
         initialPageParam: null as string | null,
         queryFn: ({ pageParam: cursor, signal }) =>
             api.request('GET', '/activity', {

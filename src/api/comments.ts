@@ -14,10 +14,12 @@ import {
     type UseMutationResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
+import { describeError } from '@/lib/errorMessages';
 import type { CommentDraft } from '@/stores/commentDraftStore';
 import { updateCachedData } from './cachedData';
 import { updateCachedPost } from './postCache';
 import { evictPostIfNotFound, getPostQueryOptions, ignoreNotFound } from './posts';
+import { EPHEMERAL_QUERY_OPTIONS, INLINE_ERROR_OPTIONS } from './queryClient';
 
 function getCommentsQueryKey(postId: string): QueryKey {
     return ['comments', postId];
@@ -45,12 +47,12 @@ function replaceCachedComment(
     void queryClient.invalidateQueries({ queryKey });
 }
 
-/** Newest first. Nothing is kept after the sheet closes, so a former friend's comment cannot return. */
+/** Newest first. */
 export function useCommentsQuery(postId: string): UseInfiniteQueryResult<Comment[]> {
     const { api, queryClient } = useServices();
     return useInfiniteQuery({
+        ...EPHEMERAL_QUERY_OPTIONS,
         queryKey: getCommentsQueryKey(postId),
-        gcTime: 0,
         initialPageParam: null as string | null,
         queryFn: async ({ pageParam: cursor, signal }) => {
             const options = { schema: commentPageSchema, query: { cursor }, signal };
@@ -74,8 +76,9 @@ export function useCommentsQuery(postId: string): UseInfiniteQueryResult<Comment
 export function useCreateCommentMutation(
     postId: string,
 ): UseMutationResult<Comment, Error, CommentDraft> {
-    const { api, queryClient, commentDraftStore } = useServices();
+    const { api, queryClient, commentDraftStore, toastStore } = useServices();
     return useMutation({
+        ...INLINE_ERROR_OPTIONS,
         mutationFn: (body) =>
             evictPostIfNotFound(
                 queryClient,
@@ -88,6 +91,15 @@ export function useCreateCommentMutation(
             }
             replaceCachedComment(queryClient, comment, [comment]);
             void queryClient.prefetchQuery(getPostQueryOptions(api, postId));
+        },
+        onError: (error) => {
+            const queryKey = getCommentsQueryKey(postId);
+            const isSheetOpen = queryClient.getQueryCache().find({ queryKey })?.isActive();
+            if (isSheetOpen) return;
+            toastStore.getState().showToast({
+                message: `Your comment wasn't sent. ${describeError(error)}`,
+                tone: 'error',
+            });
         },
     });
 }

@@ -9,15 +9,14 @@ import {
 import { useServices } from '@/contexts/ServicesContext';
 import { POST_LISTS_QUERY_KEY, updateCachedPost } from './postCache';
 import { evictPostIfNotFound } from './posts';
+import { EPHEMERAL_QUERY_OPTIONS } from './queryClient';
 
-const LIKE_MUTATION_KEY = ['like'] as const;
-
-interface LikeInput {
-    postId: string;
+/** What the server last confirmed. The queued mutations of a post share one such object. */
+interface ConfirmedLike {
     isLiked: boolean;
 }
 
-function setCachedLike(queryClient: QueryClient, { postId, isLiked }: LikeInput): void {
+function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolean): void {
     updateCachedPost(queryClient, postId, (post) => {
         if (post.isLikedByViewer === isLiked) return post;
         return {
@@ -28,31 +27,39 @@ function setCachedLike(queryClient: QueryClient, { postId, isLiked }: LikeInput)
     });
 }
 
-/** Optimistic. Requests run one at a time, so that the last tap decides what the server stores. */
-export function useLikeMutation(): UseMutationResult<void, Error, LikeInput> {
+/** Optimistic. A post's requests run in order, so that the last tap decides what the server stores. */
+export function useLikeMutation(postId: string): UseMutationResult<void, Error, boolean> {
     const { api, queryClient } = useServices();
+    const mutationKey = ['like', postId];
+
     return useMutation({
-        mutationKey: LIKE_MUTATION_KEY,
-        scope: { id: 'like' },
-        mutationFn: ({ postId, isLiked }) =>
+        mutationKey,
+        scope: { id: postId },
+        mutationFn: (isLiked) =>
             evictPostIfNotFound(
                 queryClient,
                 postId,
                 api.request(isLiked ? 'PUT' : 'DELETE', `/posts/${postId}/like`),
             ),
-        onMutate: (input) => setCachedLike(queryClient, input),
-        onSuccess: (_result, input) => {
-            // A page that was in flight may have overwritten the optimistic value.
-            const isLastMutation = queryClient.isMutating({ mutationKey: LIKE_MUTATION_KEY }) <= 1;
-            if (isLastMutation) setCachedLike(queryClient, input);
+        onMutate: (isLiked): ConfirmedLike => {
+            setCachedLike(queryClient, postId, isLiked);
+            const firstMutation = queryClient
+                .getMutationCache()
+                .find<void, Error, boolean, ConfirmedLike>({ mutationKey, status: 'pending' });
+            return firstMutation?.state.context ?? { isLiked: !isLiked };
         },
-        onError: (_error, { postId, isLiked }) => {
-            setCachedLike(queryClient, { postId, isLiked: !isLiked });
-            // The server may have stored a like whose response was lost.
-            void queryClient.invalidateQueries({
-                queryKey: POST_LISTS_QUERY_KEY,
-                refetchType: 'none',
-            });
+        onSuccess: (_result, isLiked, confirmedLike) => {
+            confirmedLike.isLiked = isLiked;
+        },
+        // The server may have stored a like whose response was lost.
+        onError: () =>
+            queryClient.invalidateQueries({ queryKey: POST_LISTS_QUERY_KEY, refetchType: 'none' }),
+        // Undoes a failure, and repairs a success that a page in flight has overwritten.
+        onSettled: (_result, _error, _isLiked, confirmedLike) => {
+            const isLastMutation = queryClient.isMutating({ mutationKey }) <= 1;
+            if (confirmedLike && isLastMutation) {
+                setCachedLike(queryClient, postId, confirmedLike.isLiked);
+            }
         },
     });
 }
@@ -60,8 +67,8 @@ export function useLikeMutation(): UseMutationResult<void, Error, LikeInput> {
 export function useLikesQuery(postId: string): UseQueryResult<UserSummary[]> {
     const { api, queryClient } = useServices();
     return useQuery({
+        ...EPHEMERAL_QUERY_OPTIONS,
         queryKey: ['likes', postId],
-        gcTime: 0,
         queryFn: async ({ signal }) => {
             const { users } = await evictPostIfNotFound(
                 queryClient,

@@ -2,10 +2,12 @@ import type { Post } from '@pinfolk/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import { selectCityPosts } from '@/lib/cityThread';
 import { findStaleCursor, flattenPages, type IndexRange } from '@/lib/pagedPosts';
 import { updateCachedData } from './cachedData';
+import { FEED_QUERY_KEY } from './postCache';
 import { fetchPostPage, getPostListQueryKey, type PostListScope } from './postPages';
-import { PERSISTED_QUERY_OPTIONS } from './queryClient';
+import { EPHEMERAL_QUERY_OPTIONS, PERSISTED_QUERY_OPTIONS } from './queryClient';
 
 interface ViewabilityChange {
     viewableItems: { index: number | null }[];
@@ -41,14 +43,20 @@ export function usePostListQuery(scope: PostListScope): PostListQuery {
         ...PERSISTED_QUERY_OPTIONS,
         queryKey,
         queryFn: ({ signal }) => fetchPostPage({ api, queryClient, scope, cursor: null, signal }),
+        // A City Thread opens at once, also offline, with the posts that the Feed has loaded.
+        initialData: () =>
+            scope.type === 'city'
+                ? selectCityPosts(queryClient.getQueryData(FEED_QUERY_KEY), scope.cityKey)
+                : undefined,
+        initialDataUpdatedAt: 0,
     });
 
     const cursor = findStaleCursor(data?.pages ?? [], visibleRange);
     const pageQuery = useQuery({
+        ...EPHEMERAL_QUERY_OPTIONS,
         queryKey: ['postPage', scope, cursor],
         enabled: cursor !== null,
         staleTime: 0,
-        gcTime: 0,
         queryFn: async ({ signal }) => {
             const list = await fetchPostPage({ api, queryClient, scope, cursor, signal });
             updateCachedData(queryClient, queryKey, () => list);

@@ -5,7 +5,7 @@ import type { ToastStore } from '@/stores/toastStore';
 
 declare module '@tanstack/react-query' {
     interface Register {
-        queryMeta: { isPersisted?: boolean };
+        queryMeta: { isPersisted?: boolean; isEphemeral?: boolean };
         mutationMeta: {
             /** The screen shows the error itself, in place of the default toast. */
             hasInlineError?: boolean;
@@ -17,6 +17,9 @@ const STALE_TIME_MS = 30_000;
 
 /** Spread into the options of a query whose data must be readable offline, after a restart. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity } as const;
+
+/** Spread into the options of a query whose data must outlive neither its screen nor a friendship. */
+export const EPHEMERAL_QUERY_OPTIONS = { meta: { isEphemeral: true }, gcTime: 0 } as const;
 
 /** Spread into the options of a mutation whose screen shows the error. */
 export const INLINE_ERROR_OPTIONS = { meta: { hasInlineError: true } } as const;

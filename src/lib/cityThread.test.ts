@@ -1,5 +1,7 @@
+import type { Place } from '@pinfolk/contract';
+import { subDays } from 'date-fns/subDays';
 import { buildPost, buildPosts } from '../../test/support/postFixtures';
-import { getCarouselSize, selectCoverItem } from './cityThread';
+import { getCarouselSize, selectCityPosts, selectCoverItem } from './cityThread';
 
 const LANDSCAPE_ITEM = { ...buildPost(0).media[0], width: 2048, height: 1365 };
 
@@ -20,6 +22,32 @@ describe('selectCoverItem', () => {
         expect(selectCoverItem([...firstPage, { media: [LANDSCAPE_ITEM] }])).toBe(
             firstPage[1].media[0],
         );
+    });
+});
+
+describe('selectCityPosts', () => {
+    function buildFeed(...postFields) {
+        const posts = postFields.map(({ cityKey, ageDays }, index) =>
+            buildPost(index, {
+                place: { cityKey } as Place,
+                createdAt: subDays(new Date(), ageDays).toISOString(),
+            }),
+        );
+        return { pages: [{ cursor: null, posts, isStale: false, isLast: true }] };
+    }
+
+    test('keeps the recent posts of the city', () => {
+        const feed = buildFeed(
+            { cityKey: 'Kyoto|JP', ageDays: 1 },
+            { cityKey: 'Lisbon|PT', ageDays: 89 },
+            { cityKey: 'Lisbon|PT', ageDays: 91 },
+        );
+
+        expect(selectCityPosts(feed, 'Lisbon|PT').pages[0].posts).toEqual([feed.pages[0].posts[1]]);
+    });
+
+    test('returns undefined, not an empty thread, when the Feed has none', () => {
+        expect(selectCityPosts(buildFeed(), 'Lisbon|PT')).toBeUndefined();
     });
 });
 

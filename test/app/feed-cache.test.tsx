@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createFriends, createPost } from '../support/factories';
 import { queryMountedText, readPersistedCache, reopenApp } from '../support/feedSteps';
 import { LISBON_PLACE } from '../support/postFixtures';
@@ -47,6 +48,16 @@ test('shows the cached Feed before any request answers', async () => {
     expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
 });
 
+test("opens a City Thread offline, with the Feed's posts from that city", async () => {
+    const { device } = await cachePost();
+    device.network.setOnline(false);
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Alfama, Lisbon' }));
+
+    expect(await screen.findByText('Portugal · last 90 days')).toBeOnTheScreen();
+    expect(screen.getByText(CAPTION)).toBeOnTheScreen();
+});
+
 test('finds new posts by itself when the connection returns', async () => {
     const { device, relaunch, author } = await cachePost();
     device.network.setOnline(false);
@@ -56,7 +67,7 @@ test('finds new posts by itself when the connection returns', async () => {
 
     device.network.setOnline(true);
 
-    expect(await screen.findByRole('button', { name: 'New post' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '1 new post' })).toBeOnTheScreen();
     expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
@@ -93,4 +104,19 @@ describe('a post whose access was lost does not return from the cache', () => {
 
         await expectPostAbsentOffline(app);
     });
+});
+
+test('a block leaves nothing of that member, even if the connection then drops', async () => {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+    const { device, author } = await cachePost();
+    await pressButton(/^Activity/);
+    await pressButton(/^Ana is now your friend/);
+    await pressButton('Options for Ana');
+    device.network.dropRequests('GET');
+
+    await pressButton(/^Block/);
+
+    await waitFor(async () => expect(await readPersistedCache()).not.toContain(author.id));
+    expect(queryMountedText('Ana')).not.toBeOnTheScreen();
+    expect(clearDiskCache).toHaveBeenCalled();
 });

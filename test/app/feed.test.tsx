@@ -38,7 +38,7 @@ test('a background refetch requests one page and keeps the card being read', asy
     server.postCount = 102;
     reopenApp();
 
-    expect(await screen.findByRole('button', { name: 'New posts' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '2 new posts' })).toBeOnTheScreen();
     expect(screen.getByText('Post 95')).toBeOnTheScreen();
     expect(requestedCursors.slice(4)).toEqual([null]);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { FlatList } from 'react-native';
+import { findListedPost } from '@/api/posts';
 import { createFriends, createPost } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { testApi } from '../support/testApi';
@@ -8,10 +9,12 @@ import { pressButton } from '../support/userActions';
 
 async function publishPost() {
     const { author, friend } = await createFriends(testApi);
-    const path = `/posts/${(await createPost(author)).id}`;
+    const postId = (await createPost(author)).id;
+    const path = `/posts/${postId}`;
     return {
         author,
         friend,
+        postId,
         path,
         addComment: (member, text) =>
             member.request('POST', `${path}/comments`, { id: randomUUID(), text }),
@@ -41,6 +44,20 @@ describe('likes', () => {
 
         await screen.findByText("Can't connect, try again");
         expect(await screen.findByRole('button', { name: 'Like, 0 likes' })).toBeOnTheScreen();
+    });
+
+    test('after several failed taps, the heart shows what the server stored', async () => {
+        const { device, services, postId } = await renderFriendFeed();
+        const releaseRequests = device.network.holdRequests('PUT');
+        await pressButton('Like, 0 likes');
+        await pressButton('Unlike, 1 like');
+        await pressButton('Like, 0 likes');
+        device.network.setOnline(false);
+
+        releaseRequests();
+
+        await waitFor(() => expect(services.queryClient.isMutating()).toBe(0));
+        expect(findListedPost(services.queryClient, postId).isLikedByViewer).toBe(true);
     });
 
     test('a double tap likes the post', async () => {
@@ -84,6 +101,30 @@ describe('comments', () => {
         expect((await author.request('GET', `${path}/comments`)).comments).toMatchObject([
             { text: 'Lovely!' },
         ]);
+    });
+
+    test('a comment that fails after the sheet has closed says so', async () => {
+        const { device, author, path } = await renderFriendFeed();
+        const releaseRequests = device.network.holdRequests(`POST ${path}/comments`);
+        await typeComment('Lovely!');
+        await pressButton('Send comment');
+        await pressButton('Close');
+        await author.request('DELETE', path);
+
+        releaseRequests();
+
+        expect(await screen.findByText(/^Your comment wasn't sent/)).toBeOnTheScreen();
+    });
+
+    test("a comment's avatar opens its writer", async () => {
+        const { author, friend, addComment } = await publishPost();
+        await addComment(friend, 'Lovely!');
+        const { getPathname } = await renderApp({ member: author });
+        await pressButton('1 comment');
+
+        await pressButton('Posts by Ben');
+
+        await waitFor(() => expect(getPathname()).toBe(`/friend/${friend.id}`));
     });
 
     test('an unsent comment survives closing the sheet', async () => {

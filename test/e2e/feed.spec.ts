@@ -17,9 +17,9 @@ test('the card being read stays in place until the member asks for new posts', a
 
     await phone.setAppState('active');
 
-    await expect(phone.page.getByRole('button', { name: 'New posts' })).toBeVisible();
+    await expect(phone.page.getByRole('button', { name: '3 new posts' })).toBeVisible();
     await expect(phone.page.getByText('Tuesday')).toBeInViewport();
-    await phone.pressButton('New posts');
+    await phone.pressButton('3 new posts');
     await expect(phone.page.getByText('Saturday')).toBeInViewport();
-    await expect(phone.page.getByRole('button', { name: 'New posts' })).toBeHidden();
+    await expect(phone.page.getByRole('button', { name: '3 new posts' })).toBeHidden();
 });

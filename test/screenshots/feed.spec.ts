@@ -66,7 +66,7 @@ test('new posts', async ({ openApp, members }) => {
     await phone.setAppState('background');
     await createPost(members.maya);
     await phone.setAppState('active');
-    await expect(phone.page.getByRole('button', { name: 'New post' })).toBeVisible();
+    await expect(phone.page.getByRole('button', { name: '1 new post' })).toBeVisible();
     await saveScreenshots(phone, 'new-posts');
 });
 

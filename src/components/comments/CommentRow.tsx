@@ -5,6 +5,7 @@ import { useDeleteCommentMutation } from '@/api/comments';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatRelativeTime } from '@/lib/format';
@@ -12,9 +13,10 @@ import { formatRelativeTime } from '@/lib/format';
 interface CommentRowProps {
     comment: Comment;
     canDelete: boolean;
+    onOpenAuthor(): void;
 }
 
-export function CommentRow({ comment, canDelete }: CommentRowProps): ReactElement {
+export function CommentRow({ comment, canDelete, onOpenAuthor }: CommentRowProps): ReactElement {
     const { author, text, createdAt } = comment;
     const { tw } = useTheme();
     const { dialogs } = useServices().device;
@@ -32,7 +34,12 @@ export function CommentRow({ comment, canDelete }: CommentRowProps): ReactElemen
 
     return (
         <View style={[tw`flex-row gap-3 px-5 py-2.5`, deletion.isPending && tw`opacity-40`]}>
-            <Avatar user={author} size={38} />
+            <Touchable
+                aria-label={`Posts by ${author.displayName}`}
+                onPress={onOpenAuthor}
+                style={tw`-mr-1.5 -mb-1.5 size-11`}>
+                <Avatar user={author} size={38} />
+            </Touchable>
             <View accessible style={tw`flex-1`}>
                 <View style={tw`flex-row items-baseline gap-1.5`}>
                     <Text variant="metadata" weight="bold" numberOfLines={1} style={tw`shrink`}>

@@ -10,6 +10,7 @@ import { SheetHeader } from '@/components/ui/SheetHeader';
 import { SheetMessage } from '@/components/ui/SheetMessage';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useOpenMember } from '@/hooks/useOpenMember';
 import { useUserId } from '@/hooks/useUserId';
 import { formatCount } from '@/lib/format';
 import { CommentForm } from './CommentForm';
@@ -18,6 +19,7 @@ import { CommentRow } from './CommentRow';
 export function CommentsSheet({ post, onClose }: { post: Post; onClose(): void }): ReactElement {
     const { tw } = useTheme();
     const userId = useUserId();
+    const openMember = useOpenMember();
     const commentsQuery = useCommentsQuery(post.id);
     const listRef = useRef<BottomSheetFlatListMethods>(null);
     const title = post.commentCount > 0 ? formatCount(post.commentCount, 'comment') : 'Comments';
@@ -34,6 +36,10 @@ export function CommentsSheet({ post, onClose }: { post: Post; onClose(): void }
                     <CommentRow
                         comment={comment}
                         canDelete={userId === comment.author.id || userId === post.authorId}
+                        onOpenAuthor={() => {
+                            onClose();
+                            openMember(comment.author.id);
+                        }}
                     />
                 )}
                 ListEmptyComponent={

@@ -2,13 +2,14 @@ import type { Post } from '@pinfolk/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { usePostListQuery } from '@/api/postLists';
-import { MeasuredView } from '@/components/ui/MeasuredView';
 import { ADD_FRIEND_ACTION } from '@/components/friends/addFriendAction';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MeasuredView } from '@/components/ui/MeasuredView';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/contexts/ThemeContext';
+import { formatCount } from '@/lib/format';
 import { FeedHeader } from './FeedHeader';
 import { FeedPager } from './FeedPager';
 import { FeedSkeleton } from './FeedSkeleton';
@@ -54,7 +55,7 @@ export function FeedScreen(): ReactElement {
             <FeedHeader isOverlaid={hasCards || (!query.posts && !query.error)}>
                 {scroll.newPostCount > 0 && (
                     <Button
-                        label={scroll.newPostCount === 1 ? 'New post' : 'New posts'}
+                        label={formatCount(scroll.newPostCount, 'new post')}
                         icon="arrow-up"
                         size="small"
                         onPress={scroll.scrollToTop}
