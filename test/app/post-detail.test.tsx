@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFriends, createGroup, createPost, uploadPhoto } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { testApi } from '../support/testApi';
@@ -57,6 +57,22 @@ test('deleting returns to a Feed without the post', async () => {
 
     expect(await screen.findByText('No posts yet.')).toBeOnTheScreen();
     expect((await author.send('GET', `/posts/${post.id}`)).status).toBe(404);
+});
+
+test('a deletion that ends after the member has left closes no other screen', async () => {
+    const { device, getPathname } = await openPostAs('author');
+    const releaseRequests = device.network.holdRequests('DELETE');
+    await pressButton('More');
+    await pressButton('Delete post');
+    await waitFor(() => expect(device.network.getRequests('DELETE')).toHaveLength(1));
+    await pressButton('Close sheet');
+    await pressButton('Back');
+    await pressButton('My QR');
+
+    releaseRequests();
+
+    await screen.findByText('Post deleted');
+    expect(getPathname()).toBe('/my-qr');
 });
 
 test('keeps the post when the deletion is not confirmed', async () => {

@@ -32,7 +32,7 @@ export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
     return (
         <Touchable
             aria-label={`${user.displayName} ${action}${text === null ? '' : `: ${text}`}, ${time}`}
-            onPress={() => router.push(buildItemHref(item))}
+            onPress={() => router.navigate(buildItemHref(item))}
             style={tw`flex-row items-center gap-3.5 px-5 py-3 bg-${background}`}>
             <View>
                 <Avatar user={user} size={46} />

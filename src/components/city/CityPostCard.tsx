@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CommentsButton } from '@/components/post/CommentsButton';
 import { LikeButton } from '@/components/post/LikeButton';
-import { MediaCarousel } from '@/components/post/MediaCarousel';
 import { MoreButton } from '@/components/post/MoreButton';
 import { ShowOnMapButton } from '@/components/post/ShowOnMapButton';
 import { Avatar } from '@/components/ui/Avatar';
@@ -13,6 +12,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useOpenMember } from '@/hooks/useOpenMember';
 import { getCarouselSize } from '@/lib/cityThread';
 import { formatRelativeTime } from '@/lib/format';
+import { CityCarousel } from './CityCarousel';
 
 const MEDIA_MARGIN = 12;
 
@@ -51,17 +51,11 @@ export const CityPostCard = memo(function CityPostCard({ post }: { post: Post })
                 </Touchable>
                 <MoreButton post={post} />
             </View>
-            <View
-                style={[
-                    tw`overflow-hidden rounded-2xl bg-fill`,
-                    { marginHorizontal: MEDIA_MARGIN },
-                ]}>
-                <MediaCarousel
-                    key={post.id}
-                    post={post}
-                    size={getCarouselSize(post.media, width - 2 * MEDIA_MARGIN)}
-                />
-            </View>
+            <CityCarousel
+                key={post.id}
+                post={post}
+                size={getCarouselSize(post.media, width - 2 * MEDIA_MARGIN)}
+            />
             {caption !== '' && (
                 <Text variant="caption" style={tw`px-5 pt-2.5`}>
                     {caption}

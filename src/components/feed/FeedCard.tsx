@@ -1,14 +1,11 @@
 import type { Post } from '@pinfolk/contract';
 import { useRecyclingState } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { MediaPager } from '@/components/post/MediaPager';
-import { MuteButton } from '@/components/post/MuteButton';
-import { PageIndicator } from '@/components/post/PageIndicator';
+import { MediaSlide } from '@/components/post/MediaSlide';
 import { PlaceChip } from '@/components/post/PlaceChip';
-import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { FEED_SCRIMS } from '@/constants/colors';
@@ -16,10 +13,9 @@ import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useRelativeTime } from '@/hooks/useRelativeTime';
 import type { Size } from '@/lib/mediaEdits';
-import { buildPostHref } from '@/lib/routes';
 import { FeedActions } from './FeedActions';
 import { FeedCaption } from './FeedCaption';
-import { FeedSlide } from './FeedSlide';
+import { FeedMediaControls } from './FeedMediaControls';
 
 const MAX_CAPTION_HEIGHT_RATIO = 0.45;
 
@@ -46,12 +42,12 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
                 onIndexChange={setMediaIndex}
                 preloadCount={isActive ? 1 : 0}
                 renderItem={(item, index) => (
-                    <FeedSlide
+                    <MediaSlide
                         post={post}
                         item={item}
                         index={index}
                         size={size}
-                        isActive={isActive && index === mediaIndex}
+                        isAutoplay={isActive && index === mediaIndex}
                     />
                 )}
             />
@@ -67,27 +63,7 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
                 />
             )}
             <Overlay style={tw`right-19 bottom-0 left-5 pb-5`}>
-                <View style={tw`-mb-1.5 -ml-2.5 flex-row self-start`}>
-                    <PageIndicator
-                        count={post.media.length}
-                        index={mediaIndex}
-                        onIndexChange={setMediaIndex}
-                        style={tw`px-2.5`}
-                    />
-                    {post.media[mediaIndex]?.type === 'video' && (
-                        <>
-                            <MuteButton />
-                            <IconButton
-                                icon="expand"
-                                iconSize={21}
-                                accessibilityLabel="Open video"
-                                onPress={() =>
-                                    router.push(buildPostHref(post.id, { item: mediaIndex }))
-                                }
-                            />
-                        </>
-                    )}
-                </View>
+                <FeedMediaControls post={post} index={mediaIndex} onIndexChange={setMediaIndex} />
                 <PlaceChip post={post} />
                 <View accessible style={tw`mt-0.5 mb-1 flex-row items-baseline gap-1.5`}>
                     <Text

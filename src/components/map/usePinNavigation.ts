@@ -33,15 +33,15 @@ export function usePinNavigation(scope: PinScope, allPins: Pin[]): PinNavigation
 
     function openPosts(pins: PinGroup): void {
         const cityKey = findSharedCityKey(pins);
-        if (pins.length === 1) router.push(buildPostHref(pins[0].postId));
-        else if (cityKey !== null && scope.type === 'all') router.push(buildCityHref(cityKey));
+        if (pins.length === 1) router.navigate(buildPostHref(pins[0].postId));
+        else if (cityKey !== null && scope.type === 'all') router.navigate(buildCityHref(cityKey));
         else setSheetPostIds(new Set(pins.map((pin) => pin.postId)));
     }
 
     function openCity(pins: PinGroup): void {
         const cityKey = findSharedCityKey(pins);
         if (cityKey === null) openPosts(pins);
-        else if (scope.type === 'all') router.push(buildCityHref(cityKey));
+        else if (scope.type === 'all') router.navigate(buildCityHref(cityKey));
         else openPosts(allPins.filter((pin) => pin.cityKey === cityKey) as PinGroup);
     }
 

@@ -21,8 +21,10 @@ export function MediaPager(props: MediaPagerProps): ReactElement {
     const scrolledIndexRef = useRef(index);
 
     useEffect(() => {
-        if (index === scrolledIndexRef.current) return;
-        scrollViewRef.current?.scrollTo({ x: index * size.width });
+        const pageDistance = Math.abs(index - scrolledIndexRef.current);
+        if (pageDistance === 0) return;
+        // An animation would activate, and play, each item that it passes.
+        scrollViewRef.current?.scrollTo({ x: index * size.width, animated: pageDistance === 1 });
     }, [index, size.width]);
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {

@@ -27,7 +27,7 @@ export function PlaceChip({ post, maxLineCount = 1 }: PlaceChipProps): ReactElem
             role="link"
             aria-label={formatPostPlace(place)}
             onPress={() =>
-                cityKey ? router.push(buildCityHref(cityKey)) : navigateToTab(buildMapHref(id))
+                cityKey ? router.navigate(buildCityHref(cityKey)) : navigateToTab(buildMapHref(id))
             }
             style={tw`min-h-11 max-w-full justify-center self-start py-1.5`}>
             <View

@@ -1,5 +1,4 @@
 import type { Post } from '@pinfolk/contract';
-import { noop } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -31,7 +30,7 @@ export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
 
     function openScreen(href: Href): void {
         onClose();
-        router.push(href);
+        router.navigate(href);
     }
 
     async function confirmDeletion(): Promise<void> {
@@ -43,9 +42,8 @@ export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
             isDestructive: true,
         });
         if (!isConfirmed) return;
-        // The sheet unmounts with the post, before the callbacks of `mutate` would run.
-        await deletion.mutateAsync(post.id).then(() => isInPostDetail && navigateBack(), noop);
-        onClose();
+        // `onSuccess` runs only while this sheet is open, so it cannot close another screen.
+        deletion.mutate(post.id, { onSuccess: () => isInPostDetail && navigateBack() });
     }
 
     if (step === 'likes') return <LikesSheet post={post} onClose={onClose} />;

@@ -20,7 +20,7 @@ export function AudienceRow({ post }: { post: Post }): ReactElement | null {
     return (
         <Touchable
             aria-label={`Edit post, audience: ${audienceText}`}
-            onPress={() => router.push(buildEditPostHref(post.id))}
+            onPress={() => router.navigate(buildEditPostHref(post.id))}
             style={tw`hairline-t min-h-11 flex-row items-center gap-2 border-separator px-5`}>
             <Icon name="lock-closed" size={14} color="label-secondary" />
             <Text variant="caption" color="label-secondary" numberOfLines={2} style={tw`flex-1`}>

@@ -22,6 +22,7 @@ export function DetailCarousel({ post, size, initialIndex }: DetailCarouselProps
     const { tw } = useTheme();
     const [activeIndex, setActiveIndex] = useState(post.media[initialIndex] ? initialIndex : 0);
     const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+    const hasVideoControls = post.media.some(({ type }) => type === 'video');
 
     function renderItem(item: MediaItem, index: number): ReactElement {
         const label = describeMediaItem(post, index);
@@ -64,7 +65,7 @@ export function DetailCarousel({ post, size, initialIndex }: DetailCarouselProps
                     index={activeIndex}
                     onIndexChange={setActiveIndex}
                     hasBackground
-                    style={tw`absolute top-0 self-center`}
+                    style={tw`absolute self-center ${hasVideoControls ? 'bottom-14' : 'bottom-3'}`}
                 />
             )}
         </View>

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePostQuery } from '@/api/posts';
-import { MeasuredView } from '@/components/ui/MeasuredView';
 import { PostUnavailableScreen } from '@/components/post/PostUnavailableScreen';
 import { FallbackScreen } from '@/components/ui/FallbackScreen';
+import { MeasuredView } from '@/components/ui/MeasuredView';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -48,10 +48,14 @@ export function PostDetailScreen(): ReactElement {
     return (
         <Screen>
             <DetailHeader post={post} />
-            <OfflineBanner />
-            <MeasuredView style={tw`flex-1`}>
-                {(size) => <DetailCarousel post={post} size={size} initialIndex={Number(item)} />}
-            </MeasuredView>
+            <View style={tw`flex-1`}>
+                <MeasuredView style={tw`flex-1`}>
+                    {(size) => (
+                        <DetailCarousel post={post} size={size} initialIndex={Number(item)} />
+                    )}
+                </MeasuredView>
+                <OfflineBanner style={tw`absolute top-3 right-3 rounded-full px-3.5`} />
+            </View>
             <DetailPanel post={post} areCommentsInitiallyOpen={sheet === 'comments'} />
         </Screen>
     );

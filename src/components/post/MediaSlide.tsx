@@ -4,25 +4,25 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PlaybackError } from '@/components/playback/PlaybackError';
 import { PlaybackView } from '@/components/playback/PlaybackView';
-import { FittedImage } from '@/components/post/FittedImage';
-import { MediaBackdrop } from '@/components/post/MediaBackdrop';
-import { PlayBadge } from '@/components/post/PlayBadge';
 import { usePostPlayback } from '@/hooks/usePostPlayback';
 import type { Size } from '@/lib/mediaEdits';
 import { describeMediaItem } from '@/lib/postMedia';
 import { buildPostHref } from '@/lib/routes';
+import { FittedImage } from './FittedImage';
 import { LikeSurface } from './LikeSurface';
+import { MediaBackdrop } from './MediaBackdrop';
+import { PlayBadge } from './PlayBadge';
 
-interface FeedSlideProps {
+interface MediaSlideProps {
     post: Post;
     item: MediaItem;
     index: number;
     size: Size;
-    /** True for the one slide on the screen. */
-    isActive: boolean;
+    /** Without it, a video shows its poster. */
+    isAutoplay?: boolean;
 }
 
-function FeedVideo({ post, item, index }: FeedSlideProps): ReactElement {
+function LoopingVideo({ post, item, index }: MediaSlideProps): ReactElement {
     const playback = usePostPlayback(item, { isLooping: true });
     const isPaused = useStore(
         playback.store,
@@ -43,20 +43,20 @@ function FeedVideo({ post, item, index }: FeedSlideProps): ReactElement {
     );
 }
 
-/** A tap pauses a video, and opens a photo in Post Detail. */
-export function FeedSlide(props: FeedSlideProps): ReactElement {
+/** One item of a post in a list. A tap pauses a playing video, and otherwise opens Post Detail. */
+export function MediaSlide(props: MediaSlideProps): ReactElement {
     const { post, item, index } = props;
     return (
         <>
             <MediaBackdrop thumbhash={item.thumbhash} />
             <FittedImage item={item} bounds={props.size} />
-            {item.type === 'video' && props.isActive ? (
-                <FeedVideo {...props} />
+            {item.type === 'video' && props.isAutoplay ? (
+                <LoopingVideo {...props} />
             ) : (
                 <LikeSurface
                     post={post}
                     accessibilityLabel={describeMediaItem(post, index)}
-                    onSinglePress={() => router.push(buildPostHref(post.id, { item: index }))}
+                    onSinglePress={() => router.navigate(buildPostHref(post.id, { item: index }))}
                 />
             )}
         </>
