@@ -25,6 +25,7 @@ export default function ProtectedLayout(): ReactElement {
                     name="post/[id]/index"
                     options={{ fullScreenGestureEnabled: false }}
                 />
+                <Stack.Screen name="friend/[id]" options={{ fullScreenGestureEnabled: false }} />
                 <Stack.Screen name="composer" options={{ fullScreenGestureEnabled: false }} />
                 <Stack.Screen
                     name="place-picker/adjust"

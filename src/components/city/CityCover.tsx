@@ -25,6 +25,8 @@ export function CityCover({ cityName, posts, minHeight }: CityCoverProps): React
 
     return (
         <View style={[tw`justify-end px-5 pb-4`, { minHeight, paddingTop: insets.top + 56 }]}>
+            {/* Keeps the light status bar legible while iOS pulls the list down. */}
+            <View style={tw`absolute inset-x-0 -top-150 h-150 bg-black`} />
             <LinearGradient colors={BRAND_GRADIENT} style={tw`absolute inset-0`} />
             {coverItem && (
                 <>

@@ -1,7 +1,7 @@
 import type { Post } from '@pinfolk/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePostListQuery } from '@/api/postLists';
 import { NEW_POST_ACTION } from '@/components/post/newPostAction';
@@ -9,6 +9,7 @@ import { PostListFooter } from '@/components/post/PostListFooter';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { parseCityName } from '@/lib/places';
@@ -26,6 +27,7 @@ function renderPost({ item }: { item: Post }): ReactElement {
 }
 
 export function CityThreadScreen({ cityKey }: { cityKey: string }): ReactElement {
+    const { tw, colors } = useTheme();
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
     const paddingBottom = useBottomPadding();
@@ -40,13 +42,20 @@ export function CityThreadScreen({ cityKey }: { cityKey: string }): ReactElement
     return (
         <Screen statusBarStyle={isCoverVisible ? 'light' : undefined}>
             <FlashList
-                {...refreshProps}
                 data={posts}
                 keyExtractor={(post) => post.id}
                 renderItem={renderPost}
                 // At the top, a refresh must reveal the new posts instead of keeping the position.
                 maintainVisibleContentPosition={{ autoscrollToTopThreshold: collapseOffset }}
-                progressViewOffset={insets.top}
+                refreshControl={
+                    <RefreshControl
+                        {...refreshProps}
+                        tintColor={colors.white}
+                        progressViewOffset={insets.top}
+                        // iOS draws the spinner behind the cover otherwise.
+                        style={tw`z-10`}
+                    />
+                }
                 contentContainerStyle={{ paddingBottom }}
                 onScroll={({ nativeEvent }) =>
                     setIsCoverVisible(nativeEvent.contentOffset.y <= collapseOffset)

@@ -33,7 +33,8 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps): ReactEleme
     const [isExpanded, setIsExpanded] = useRecyclingState(false, [post.id, post.caption]);
 
     return (
-        <View aria-hidden={!isActive} style={size}>
+        // Fabric would flatten the visible card, and so reattach its views in mid-swipe.
+        <View collapsable={false} aria-hidden={!isActive} style={size}>
             <MediaPager
                 key={post.id}
                 media={post.media}

@@ -24,7 +24,7 @@ interface FeedPagerProps {
 /** Every offset depends on the height, so give it `key={size.height}`. */
 export function FeedPager({ listRef, query, scroll, size }: FeedPagerProps): ReactElement {
     const { posts = [] } = query;
-    const { colors } = useTheme();
+    const { tw, colors } = useTheme();
     const insets = useSafeAreaInsets();
     const pullToRefreshProps = usePullToRefresh(scroll.refreshFeed);
     const [initialIndex] = useState(Math.min(scroll.activeIndex, posts.length - 1));
@@ -54,7 +54,10 @@ export function FeedPager({ listRef, query, scroll, size }: FeedPagerProps): Rea
                     <FeedCard post={item} isActive={index === scroll.activeIndex} {...size} />
                 )}
                 ListFooterComponent={
-                    <View aria-hidden={scroll.activeIndex < posts.length} style={size}>
+                    <View
+                        collapsable={false}
+                        aria-hidden={scroll.activeIndex < posts.length}
+                        style={size}>
                         <FeedEndCard query={query} onScrollToTop={scroll.scrollToTop} />
                     </View>
                 }
@@ -69,6 +72,8 @@ export function FeedPager({ listRef, query, scroll, size }: FeedPagerProps): Rea
                         {...pullToRefreshProps}
                         tintColor={colors.white}
                         progressViewOffset={insets.top + FEED_HEADER_HEIGHT}
+                        // iOS draws the spinner behind the cards otherwise.
+                        style={tw`z-10`}
                     />
                 }
             />

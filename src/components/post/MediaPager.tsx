@@ -50,7 +50,12 @@ export function MediaPager(props: MediaPagerProps): ReactElement {
             }
             style={size}>
             {media.map((item, itemIndex) => (
-                <View key={item.key} aria-hidden={itemIndex !== index} style={size}>
+                // Fabric would flatten the visible page, and so reattach its views in mid-swipe.
+                <View
+                    key={item.key}
+                    collapsable={false}
+                    aria-hidden={itemIndex !== index}
+                    style={size}>
                     {itemIndex <= index + preloadCount && props.renderItem(item, itemIndex)}
                 </View>
             ))}
