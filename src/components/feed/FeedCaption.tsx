@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 const COLLAPSED_LINE_COUNT = 2;
@@ -48,7 +48,7 @@ export function FeedCaption(props: FeedCaptionProps): ReactElement {
                     aria-expanded={isExpanded}
                     onPress={onToggle}
                     style={tw`-mb-5 min-h-11 self-start pt-0.5 pr-6 pb-5`}>
-                    <Text variant="caption" weight="semibold">
+                    <Text variant="caption" weight="semibold" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                         {isExpanded ? 'Show less' : 'Show more'}
                     </Text>
                 </Touchable>

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MeasuredView } from '@/components/ui/MeasuredView';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/lib/format';
 import { FeedHeader } from './FeedHeader';
@@ -58,6 +59,7 @@ export function FeedScreen(): ReactElement {
                         label={formatCount(scroll.newPostCount, 'new post')}
                         icon="arrow-up"
                         size="small"
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         onPress={scroll.scrollToTop}
                         style={tw`elevated my-2 self-center`}
                     />

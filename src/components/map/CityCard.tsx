@@ -8,11 +8,12 @@ import { PinThumbnail } from './PinThumbnail';
 
 interface CityCardProps {
     pins: PinGroup;
+    maxFontScale?: number;
     onPress(): void;
     style: StyleProp<ViewStyle>;
 }
 
-export function CityCard({ pins, onPress, style }: CityCardProps): ReactElement {
+export function CityCard({ pins, maxFontScale, onPress, style }: CityCardProps): ReactElement {
     const { tw } = useTheme();
     const title = formatGroupTitle(pins);
     const summary = formatGroupSummary(pins);
@@ -24,10 +25,10 @@ export function CityCard({ pins, onPress, style }: CityCardProps): ReactElement 
             style={[tw`flex-row items-center gap-3 rounded-2xl p-2 pr-4`, style]}>
             <PinThumbnail pin={pins[0]} style={tw`size-15 rounded-xl`} />
             <View style={tw`shrink`}>
-                <Text weight="bold" numberOfLines={1}>
+                <Text weight="bold" numberOfLines={1} maxFontScale={maxFontScale}>
                     {title}
                 </Text>
-                <Text variant="metadata" color="label-secondary" numberOfLines={1}>
+                <Text variant="metadata" color="label-secondary" maxFontScale={maxFontScale}>
                     {summary}
                 </Text>
             </View>

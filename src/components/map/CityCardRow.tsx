@@ -1,6 +1,7 @@
 import type { Pin } from '@pinfolk/contract';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { groupPinsByCity } from '@/lib/map/cityGroups';
 import { CityCard } from './CityCard';
@@ -21,6 +22,7 @@ export function CityCardRow({ pins, actions }: { pins: Pin[]; actions: PinAction
             renderItem={({ item }) => (
                 <CityCard
                     pins={item}
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     onPress={() => actions.openCity(item)}
                     style={tw`elevated max-w-72 min-w-54 bg-sheet`}
                 />

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Overlay } from '@/components/ui/Overlay';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { CITY_ZOOM, STREET_ZOOM } from '@/lib/map/camera';
+import { CITY_ZOOM, getMarkerFrame, STREET_ZOOM } from '@/lib/map/camera';
 import { filterPins } from '@/lib/map/pinCollection';
 import type { Size } from '@/lib/mediaEdits';
 import { CityCardRow } from './CityCardRow';
@@ -33,7 +33,8 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
     const { scope, group, pins, focus, size, topInset, actions } = props;
     const { tw, colorScheme } = useTheme();
     const { MapView } = useServices().device.map;
-    const { mapProps, viewport, moveCamera, showLatestPins } = useMapCamera(pins, size, focus);
+    const frame = getMarkerFrame(size, topInset);
+    const { mapProps, viewport, moveCamera, showLatestPins } = useMapCamera(pins, frame, focus);
     const [location, setLocation] = useState<Coordinates>();
     const [bottomInset, setBottomInset] = useState(0);
     const visiblePins = viewport ? filterPins(pins, viewport) : pins;

@@ -4,9 +4,6 @@ import type { MapCamera, MapHandle, MapViewport, MapViewProps } from '@/device/m
 import { fitLatestPositions, isCenteredOn, STREET_ZOOM } from '@/lib/map/camera';
 import type { Size } from '@/lib/mediaEdits';
 
-/** The part of the map in which a marker is clear of the edges, the chips and the cards. */
-const FRAME_FRACTION = { width: 0.7, height: 0.4 };
-
 /** A post to move the camera to. Each new object moves it again. */
 export interface MapFocus {
     postId: string;
@@ -22,13 +19,13 @@ interface MapCameraState {
 }
 
 /** Frames `focus`, or else the latest of `pins`, which it follows until the member pans away. */
-export function useMapCamera(pins: Pin[], size: Size, focus: MapFocus | undefined): MapCameraState {
+export function useMapCamera(
+    pins: Pin[],
+    frame: Size,
+    focus: MapFocus | undefined,
+): MapCameraState {
     const mapRef = useRef<MapHandle>(null);
     const [viewport, setViewport] = useState<MapViewport>();
-    const frame = {
-        width: size.width * FRAME_FRACTION.width,
-        height: size.height * FRAME_FRACTION.height,
-    };
     const [initialCamera] = useState(() =>
         focus ? getFocusCamera(focus) : fitLatestPositions(pins, frame),
     );

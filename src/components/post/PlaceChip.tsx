@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatPostPlace } from '@/lib/postText';
 import { buildCityHref, buildMapHref } from '@/lib/routes';
@@ -37,6 +38,7 @@ export function PlaceChip({ post, maxLineCount = 1 }: PlaceChipProps): ReactElem
                     variant="metadata"
                     weight="semibold"
                     numberOfLines={maxLineCount}
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     style={tw`shrink`}>
                     {formatPostPlace(place)}
                 </Text>

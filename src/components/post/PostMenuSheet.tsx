@@ -1,12 +1,10 @@
 import type { Post } from '@pinfolk/contract';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useDeletePostMutation } from '@/api/posts';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/contexts/ServicesContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useUserId } from '@/hooks/useUserId';
 import { buildEditPostHref, buildPostHref } from '@/lib/routes';
 import { navigateBack } from '@/services/navigation';
@@ -22,7 +20,6 @@ interface PostMenuSheetProps {
 /** The post's "more" sheet, and the sheets that its rows lead to. */
 export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
     const { post, onClose, isInPostDetail } = props;
-    const { colors } = useTheme();
     const { dialogs } = useServices().device;
     const [step, setStep] = useState<'menu' | 'likes' | 'report'>('menu');
     const deletion = useDeletePostMutation();
@@ -75,10 +72,8 @@ export function PostMenuSheet(props: PostMenuSheetProps): ReactElement {
                         icon="trash-outline"
                         title="Delete post"
                         isDestructive
-                        trailing={
-                            deletion.isPending && <ActivityIndicator color={colors.destructive} />
-                        }
-                        onPress={deletion.isPending ? undefined : confirmDeletion}
+                        isLoading={deletion.isPending}
+                        onPress={confirmDeletion}
                     />
                 </>
             ) : (

@@ -5,6 +5,7 @@ import { useGroupsQuery } from '@/api/groups';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { describeAudience } from '@/lib/audience';
 import { buildEditPostHref } from '@/lib/routes';
@@ -23,10 +24,19 @@ export function AudienceRow({ post }: { post: Post }): ReactElement | null {
             onPress={() => router.navigate(buildEditPostHref(post.id))}
             style={tw`hairline-t min-h-11 flex-row items-center gap-2 border-separator px-5`}>
             <Icon name="lock-closed" size={14} color="label-secondary" />
-            <Text variant="caption" color="label-secondary" numberOfLines={2} style={tw`flex-1`}>
+            <Text
+                variant="caption"
+                color="label-secondary"
+                numberOfLines={2}
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
+                style={tw`flex-1`}>
                 {audienceText}
             </Text>
-            <Text variant="caption" weight="semibold" color="primary-text">
+            <Text
+                variant="caption"
+                weight="semibold"
+                color="primary-text"
+                maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 Edit
             </Text>
         </Touchable>

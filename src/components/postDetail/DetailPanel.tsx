@@ -9,6 +9,7 @@ import { useOpenPostSheet } from '@/components/post/PostSheetProvider';
 import { ShowOnMapButton } from '@/components/post/ShowOnMapButton';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { AudienceRow } from './AudienceRow';
 
@@ -53,6 +54,7 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
                         label="Who liked"
                         variant="plain"
                         size="medium"
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         onPress={() => openSheet('likes')}
                         style={tw`ml-auto shrink px-2`}
                     />

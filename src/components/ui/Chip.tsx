@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -35,7 +36,12 @@ export function Chip(props: ChipProps): ReactElement {
                 props.style,
             ]}>
             {icon && <Icon name={icon} size={16} color={color} />}
-            <Text variant="caption" weight="semibold" color={color} style={tw`shrink`}>
+            <Text
+                variant="caption"
+                weight="semibold"
+                color={color}
+                maxFontScale={isElevated ? MAX_CONTROL_FONT_SCALE : undefined}
+                style={tw`shrink`}>
                 {label}
             </Text>
         </Touchable>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { Icon } from './Icon';
@@ -20,7 +21,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
                 style,
             ]}>
             <Icon name="cloud-offline-outline" size={16} />
-            <Text variant="metadata" weight="semibold">
+            <Text variant="metadata" weight="semibold" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 Offline
             </Text>
         </View>

@@ -13,6 +13,17 @@ const DEFAULT_CAMERA: MapCamera = { center: { lat: 35, lon: 10 }, zoom: CONTINEN
 const LATEST_POST_COUNT = 20;
 /** The map reports a center that differs slightly from the one that it was given. */
 const CENTER_TOLERANCE_POINTS = 3;
+/** Half of a city label; and the city cards with the label above them. */
+const MARKER_MARGINS = { x: 64, y: 140 };
+const MIN_FRAME_HEIGHT = 100;
+
+/** The centered part of a map in which a marker is clear of the edges and the overlays. */
+export function getMarkerFrame({ width, height }: Size, topInset: number): Size {
+    return {
+        width: width - 2 * MARKER_MARGINS.x,
+        height: Math.max(height - 2 * (topInset + MARKER_MARGINS.y), MIN_FRAME_HEIGHT),
+    };
+}
 
 function fitCamera(origin: Coordinates, positions: Coordinates[], frame: Size): MapCamera {
     const offsets = [origin, ...positions].map((position) => getScreenOffset(origin, position, 0));
