@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { uploadMedia, type Member } from '../../test/support/factories';
+import { uploadMedia, type Member } from '../memberRequests';
 
 export function getDemoMediaPath(fileName: string): string {
     return join(import.meta.dirname, 'media', fileName);

@@ -1,4 +1,4 @@
-import type { Member } from '../../test/support/factories';
+import type { Member } from '../memberRequests';
 
 export type MemberName = 'elena' | 'maya' | 'jonas' | 'rosa' | 'haruka' | 'maxi' | 'amir' | 'priya';
 export type DemoMembers = Record<MemberName, Member>;

@@ -1,11 +1,7 @@
 import { buildApp } from '../../server/src/buildApp';
 import type { AppDependencies } from '../../server/src/dependencies';
-import {
-    createFollow,
-    createFriendship,
-    signIn,
-    type RunningApi,
-} from '../../test/support/factories';
+import type { RunningApi } from '../httpClient';
+import { createFollow, createFriendship, createSession } from '../memberRequests';
 import { createMemoryMailer } from '../memoryMailer';
 import { uploadDemoMedia } from './demoMedia';
 import {
@@ -24,7 +20,7 @@ const MEMBER_NAMES = Object.keys(DEMO_PROFILES) as MemberName[];
 
 async function signInMembers(api: RunningApi): Promise<DemoMembers> {
     const entries = MEMBER_NAMES.map(async (name) => {
-        const account = await signIn(api, `${name}@example.com`);
+        const account = await createSession(api, `${name}@example.com`);
         return [name, { ...account, displayName: DEMO_PROFILES[name].displayName }];
     });
     return Object.fromEntries(await Promise.all(entries));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CreatePostBody, GroupList } from '@pinfolk/contract';
-import type { Member } from '../../test/support/factories';
+import type { Member } from '../memberRequests';
 import { uploadDemoMedia } from './demoMedia';
 import type { DemoPost } from './demoPost';
 import { ELENA_POSTS } from './elenaPosts';
