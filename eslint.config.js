@@ -1,7 +1,15 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const JEST_FILES = ['src/**/*.test.{ts,tsx}', 'test/{acceptance,app,fakes,jest,support}/**'];
+const PLAYWRIGHT_FILES = ['test/{e2e,playwright,screenshots}/**'];
+
+/** Expo's rules declare the browser's globals, which would hide a missing import of `screen`. */
+const DISABLED_BROWSER_GLOBALS = Object.fromEntries(
+    Object.keys(globals.browser).map((name) => [name, 'off']),
+);
 
 /** The directories of src/, from the top layer down. A layer imports only from those below it. */
 const APP_LAYERS = [
@@ -32,6 +40,7 @@ const IMPORT_ZONES = [
         message: 'Only index.ts imports the native adapters; use DeviceServices.',
     },
     { target: ['index.ts', 'src'], from: ['server', 'dev', 'test'] },
+    { target: 'dev', from: 'test' },
     { target: 'server', from: ['src', 'dev', 'test'] },
     { target: 'contract', from: ['src', 'server', 'dev', 'test'] },
 ];
@@ -82,6 +91,18 @@ export default defineConfig([
             'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
         },
     },
+    {
+        files: TEST_FILES,
+        ignores: PLAYWRIGHT_FILES,
+        languageOptions: { globals: DISABLED_BROWSER_GLOBALS },
+    },
+    {
+        // tsc does not check tests.
+        files: TEST_FILES,
+        languageOptions: { globals: { ...globals.node, NodeJS: 'readonly' } },
+        rules: { 'no-undef': 'error' },
+    },
+    { files: JEST_FILES, languageOptions: { globals: globals.jest } },
     {
         files: ['index.ts', 'src/**', 'contract/**'],
         ignores: TEST_FILES,
