@@ -6,11 +6,21 @@ import { METRO_PORT, PREVIEW_PORT } from '../ports';
 import { registerCleanup } from './cleanup';
 import type { HostConfig } from './hostConfig';
 
-async function runBundler(name: string, startArguments: string[]): Promise<never> {
-    const child = spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...startArguments], {
-        env: EXPO_ENVIRONMENT,
-        stdio: ['ignore', 'pipe', 'pipe'],
-    });
+async function runBundler(
+    name: string,
+    startArguments: string[],
+    { isLan, apiUrl }: HostConfig,
+): Promise<never> {
+    const hostArgument = isLan ? '--lan' : '--localhost';
+    const child = spawn(
+        process.execPath,
+        [EXPO_CLI_PATH, 'start', ...startArguments, hostArgument],
+        {
+            // Takes precedence over .env, which can hold the address of the production server.
+            env: { ...EXPO_ENVIRONMENT, API_URL: apiUrl },
+            stdio: ['ignore', 'pipe', 'pipe'],
+        },
+    );
     for (const stream of [child.stdout, child.stderr]) {
         createInterface(stream).on('line', (line) => {
             if (line.trim() !== '') console.log(`[${name}] ${line}`);
@@ -27,16 +37,9 @@ async function runBundler(name: string, startArguments: string[]): Promise<never
 }
 
 /** Rejects when a bundler exits. */
-export function runBundlers({ isLan }: HostConfig): Promise<never> {
-    const hostArgument = isLan ? '--lan' : '--localhost';
+export function runBundlers(hostConfig: HostConfig): Promise<never> {
     return Promise.race([
-        runBundler('phone', ['--dev-client', '--port', String(METRO_PORT), hostArgument]),
-        runBundler('preview', [
-            'dev/preview',
-            '--web',
-            '--port',
-            String(PREVIEW_PORT),
-            hostArgument,
-        ]),
+        runBundler('phone', ['--dev-client', `--port=${METRO_PORT}`], hostConfig),
+        runBundler('preview', ['dev/preview', '--web', `--port=${PREVIEW_PORT}`], hostConfig),
     ]);
 }

@@ -41,7 +41,7 @@ async function openPersistentStorage(
 }
 
 export async function createDevelopmentDependencies(
-    { publicHost }: HostConfig,
+    { apiUrl }: HostConfig,
     databaseUrl: string | undefined,
 ): Promise<AppDependencies> {
     const storage = databaseUrl ? await openPersistentStorage(databaseUrl) : {};
@@ -54,7 +54,7 @@ export async function createDevelopmentDependencies(
         settings: {
             // Each start signs the demo members in. A new secret resets their hourly limit of codes.
             authSecret: randomUUID(),
-            publicUrl: `http://${publicHost}:${API_PORT}`,
+            publicUrl: apiUrl,
         },
     });
     registerCleanup(dependencies.removeFiles);

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { seedDemoData } from '../seed/seedDemoData';
+import { assertPortsAreFree } from './assertPortsAreFree';
 import { runBundlers } from './bundlers';
 import { runCleanup } from './cleanup';
 import { createDevelopmentDependencies, startDevelopmentApi } from './developmentApi';
@@ -9,7 +10,8 @@ import { describeServers, describeStorage } from './startupMessages';
 
 async function runServers(shutdownSignal: AbortSignal): Promise<void> {
     const { values } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
-    const hostConfig = getHostConfig(values.lan);
+    const hostConfig = await getHostConfig(values.lan);
+    await assertPortsAreFree(hostConfig.listenAddress);
     const databaseUrl = process.env.DATABASE_URL;
     console.log(describeStorage(databaseUrl));
 

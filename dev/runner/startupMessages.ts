@@ -1,4 +1,4 @@
-import { API_PORT, METRO_PORT, PREVIEW_PORT } from '../ports';
+import { METRO_PORT, PREVIEW_PORT } from '../ports';
 import { buildPreviewLink } from '../preview/previewLink';
 import type { DemoSessions } from '../seed/members';
 import { MEDIA_DIRECTORY } from './developmentApi';
@@ -10,7 +10,8 @@ export function describeStorage(databaseUrl: string | undefined): string {
         : 'Using the fake API, which keeps nothing after exit. Set DATABASE_URL to use PostgreSQL.';
 }
 
-export function describeServers({ isLan, publicHost }: HostConfig, sessions: DemoSessions): string {
+export function describeServers(hostConfig: HostConfig, sessions: DemoSessions): string {
+    const { isLan, publicHost, apiUrl } = hostConfig;
     const previewUrl = `http://${publicHost}:${PREVIEW_PORT}/`;
     const memberLines = Object.values(sessions).flatMap((member) => [
         `  ${member.displayName} <${member.email}>`,
@@ -19,7 +20,7 @@ export function describeServers({ isLan, publicHost }: HostConfig, sessions: Dem
 
     return [
         '',
-        `API      http://${publicHost}:${API_PORT}/`,
+        `API      ${apiUrl}/`,
         `Metro    http://${publicHost}:${METRO_PORT}/  for the development build`,
         `Preview  ${previewUrl}  for a browser`,
         isLan

@@ -4,22 +4,22 @@ import { readBuildSettings } from './buildSettings';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 
-function configureBuild({ apiUrl = '', hostUri = '', isRelease = false }) {
+function configureBuild({ apiUrl = '', isRelease = false }) {
     const extra = { apiUrl, hasFirebase: false, hasMapsKey: { ios: true, android: false } };
-    Object.assign(Constants, { expoConfig: { hostUri, extra } });
+    Object.assign(Constants, { expoConfig: { extra } });
     Object.assign(globalThis, { __DEV__: !isRelease });
 }
 
-test("defaults to port 3000 on Metro's host in development", () => {
-    configureBuild({ hostUri: '192.168.1.20:8081' });
+test('accepts plain HTTP in a development build', () => {
+    configureBuild({ apiUrl: 'http://192.168.1.20:3000' });
 
     expect(readBuildSettings().apiUrl).toBe('http://192.168.1.20:3000');
 });
 
-test('prefers the configured API_URL', () => {
-    configureBuild({ apiUrl: 'https://api.example.com', hostUri: '192.168.1.20:8081' });
+test('names a missing API_URL', () => {
+    configureBuild({});
 
-    expect(readBuildSettings().apiUrl).toBe('https://api.example.com');
+    expect(readBuildSettings).toThrow('API_URL is not set');
 });
 
 test('refuses plain HTTP in a release build', () => {
