@@ -122,7 +122,7 @@ const config: ExpoConfig = {
         ],
         ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
         ...PERMISSION_PLUGINS,
-        ...(hasFirebase ? FIREBASE_PLUGINS : []),
+        ...(hasFirebase ? FIREBASE_PLUGINS : ['./plugins/withoutMlKitMetrics.ts']),
     ],
     extra: {
         apiUrl,

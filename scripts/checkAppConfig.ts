@@ -68,6 +68,14 @@ test('without its files, Firebase is left out', () => {
     assert.equal(keylessConfig.extra.hasFirebase, false);
 });
 
+test("without Firebase, ML Kit's metrics have no transport", () => {
+    assert.match(keylessConfig.removedAndroidServices.join(), /\.TransportBackendDiscovery$/);
+});
+
+test('with Firebase, Crashlytics keeps its transport', () => {
+    assert.deepEqual(releaseConfig.removedAndroidServices, []);
+});
+
 test('with its files, Firebase is configured with static frameworks', () => {
     assert.deepEqual(releaseConfig.firebasePlugins, [
         '@react-native-firebase/app',

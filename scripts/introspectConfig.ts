@@ -33,6 +33,7 @@ interface NativeConfig {
     androidSchemes: (string | undefined)[];
     usageDescriptions: Record<string, unknown>;
     androidPermissions: string[];
+    removedAndroidServices: string[];
     mapsKeys: { ios: unknown; android: unknown };
     firebasePlugins: string[];
     podfileProperties: Record<string, string>;
@@ -88,6 +89,9 @@ export function introspectConfig(environment: Record<string, string>): NativeCon
             ),
         ),
         androidPermissions: mergePermissions(android.manifest),
+        removedAndroidServices: (application?.service ?? [])
+            .filter(({ $ }) => $['tools:node'] === 'remove')
+            .map(({ $ }) => $['android:name']),
         mapsKeys: { ios: ios.infoPlist.GMSApiKey, android: mapsMetadata?.$['android:value'] },
         firebasePlugins: Object.keys(internal.pluginHistory).filter((name) =>
             name.includes('firebase'),
