@@ -51,6 +51,10 @@ test.each([
     expect(renderCamera({ mode, flash }).expoView.props).toMatchObject(expected);
 });
 
+test('leaves the shutter animation to the app', () => {
+    expect(renderCamera().expoView.props.animateShutter).toBe(false);
+});
+
 test('records without sound when muted', () => {
     expect(renderCamera({ mode: 'video', isMuted: true }).expoView.props.mute).toBe(true);
 });

@@ -54,6 +54,8 @@ function CameraView({ ref, ...props }: CameraViewProps): ReactElement {
             enableTorch={isVideoMode && flash === 'on'}
             zoom={zoom}
             mute={isMuted}
+            // The app dims the preview itself. On Android, this would flash the whole window white.
+            animateShutter={false}
             videoQuality="1080p"
             videoBitrate={VIDEO_BITS_PER_SECOND}
             onCameraReady={onReady}
