@@ -1,15 +1,11 @@
 import { clamp } from './clamp';
+import type { Point } from './cropDrag';
 import type { Size } from './mediaEdits';
 
 const MAX_SCALE = 5;
 
 /** Coordinates are in points from the center of the viewport. */
-interface Offset {
-    x: number;
-    y: number;
-}
-
-export interface PhotoTransform extends Offset {
+export interface PhotoTransform extends Point {
     scale: number;
 }
 
@@ -19,7 +15,7 @@ export const IDENTITY_TRANSFORM: PhotoTransform = { scale: 1, x: 0, y: 0 };
 export function scaleTransform(
     transform: PhotoTransform,
     factor: number,
-    focalPoint: Offset,
+    focalPoint: Point,
 ): PhotoTransform {
     'worklet';
     const scale = clamp(transform.scale * factor, 1, MAX_SCALE);

@@ -13,7 +13,7 @@ import { createToastStore, type ToastStore } from '@/stores/toastStore';
 import { startConnectivityMonitor } from './connectivityMonitor';
 import { createDraftServices, type DraftServices } from './drafts/draftServices';
 import { startInviteLinkListener } from './inviteLinkListener';
-import { startFriendPostSync } from './friendPostSync';
+import { startFriendCacheSync } from './friendCacheSync';
 import { createMediaCaches } from './mediaCaches';
 import { createPlaceHistory, type PlaceHistory } from './placeHistory';
 import { createPlayerAllocator, type PlayerAllocator } from './playerAllocator';
@@ -103,7 +103,7 @@ export function createAppServices(device: DeviceServices): AppServices {
             const stopFunctions = [
                 startConnectivityMonitor({ api, queryClient, connectivityStore }),
                 startInviteLinkListener(inviteStore),
-                startFriendPostSync(queryClient, sessionStore),
+                startFriendCacheSync(queryClient, sessionStore),
                 draftServices.uploadQueue.start(),
                 queryPersistence.stop,
             ];

@@ -24,7 +24,7 @@ function evictFormerFriends(queryClient: QueryClient, formerFriendIds: string[])
  * Follows the friend list: evicts what is cached of everyone who is not in it, and refetches the
  * posts when it gains a friend. Returns the function that stops it.
  */
-export function startFriendPostSync(
+export function startFriendCacheSync(
     queryClient: QueryClient,
     sessionStore: SessionStore,
 ): () => void {
