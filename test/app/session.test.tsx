@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../fakes/device/fakeDevice';
-import { createMember } from '../support/factories';
+import { createMember, signIn } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { completeSignIn } from '../support/signInSteps';
+import { openLink } from '../support/systemEvents';
 import { testApi } from '../support/testApi';
 
 test('stays signed in after a relaunch', async () => {
@@ -62,4 +63,24 @@ test('discards a token that the keychain kept through a reinstall', async () => 
 
     expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
     expect(device.secureStorage.items.size).toBe(0);
+});
+
+describe('a link that matches no route', () => {
+    test.each([
+        { text: 'Send code', createAccount: async () => undefined },
+        { text: 'Set up your profile', createAccount: signIn },
+        { text: 'No posts yet.', createAccount: createMember },
+    ])('launches the app on the screen with "$text"', async ({ text, createAccount }) => {
+        await renderApp({ member: await createAccount(testApi), url: 'app://follow' });
+
+        expect(await screen.findByText(text)).toBeOnTheScreen();
+    });
+
+    test('leaves the running app on its screen', async () => {
+        await renderApp({ member: await createMember(testApi), url: '/settings' });
+
+        await openLink('app://follow');
+
+        expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    });
 });
