@@ -5,6 +5,7 @@ import { OnboardingLayout } from '@/components/auth/OnboardingLayout';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import { useUserId } from '@/hooks/useUserId';
@@ -17,10 +18,14 @@ export default function ProfileSetupScreen(): ReactElement {
     return (
         <OnboardingLayout>
             <View style={tw`gap-2`}>
-                <Text role="heading" variant="title" isCentered>
+                <Text
+                    role="heading"
+                    variant="title"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    isCentered>
                     Set up your profile
                 </Text>
-                <Text color="on-brand-secondary" isCentered>
+                <Text color="on-brand-secondary" maxFontScale={MAX_CONTROL_FONT_SCALE} isCentered>
                     Only people you follow see your name and photo. Nobody can search for you.
                 </Text>
             </View>

@@ -13,7 +13,7 @@ const sharedColors = {
     translucent: 'rgba(255, 255, 255, 0.14)',
     'translucent-border': 'rgba(255, 255, 255, 0.28)',
     'on-brand-secondary': '#DCF3F8',
-    'on-brand-destructive': '#FFDADA',
+    'on-brand-destructive': '#FFC4C4',
 };
 
 const darkColors = {

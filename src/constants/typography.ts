@@ -9,7 +9,7 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 /** Layouts are designed to hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 2;
 
-/** The limit for controls that share a screen with media, which must stay visible. */
+/** The limit for text that shares a screen with media or a field, which must stay visible. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 export const TEXT_VARIANTS = {

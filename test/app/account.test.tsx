@@ -186,7 +186,7 @@ describe('a render error', () => {
     test('can be recovered from', async () => {
         await crashApp();
 
-        await pressButton('Restart Pinfolk');
+        await pressButton('Restart');
 
         expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
     });
@@ -196,7 +196,7 @@ describe('a render error', () => {
         await screen.findByRole('heading', { name: 'Ana' });
         services.queryClient.setQueryData(PROFILE_QUERY_KEY, {});
 
-        await pressButton('Restart Pinfolk');
+        await pressButton('Restart');
         await pressTab('Me');
 
         expect(await screen.findByRole('heading', { name: 'Ana' })).toBeOnTheScreen();

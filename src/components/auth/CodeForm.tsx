@@ -5,6 +5,7 @@ import { useVerifyCodeMutation } from '@/api/auth';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAndroidBackHandler } from '@/hooks/useAndroidBackHandler';
 import { describeError } from '@/lib/errorMessages';
@@ -32,10 +33,18 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
     return (
         <View style={tw`gap-5`}>
             <View style={tw`gap-1`}>
-                <Text role="heading" variant="header" isCentered>
+                <Text
+                    role="heading"
+                    variant="header"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    isCentered>
                     Check your e-mail
                 </Text>
-                <Text variant="caption" color="on-brand-secondary" isCentered>
+                <Text
+                    variant="caption"
+                    color="on-brand-secondary"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    isCentered>
                     We sent a code to {email}
                 </Text>
             </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { extractSignInCode } from '@/lib/signInCode';
 
@@ -32,7 +33,9 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps): Rea
                             index === code.length && tw`border-2 border-primary`,
                             hasError && tw`border-on-brand-destructive`,
                         ]}>
-                        <Text variant="title">{code[index]}</Text>
+                        <Text variant="title" maxFontScale={MAX_CONTROL_FONT_SCALE}>
+                            {code[index]}
+                        </Text>
                     </View>
                 ))}
             </View>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandScreen } from '@/components/ui/BrandScreen';
 import { FormScrollView } from '@/components/ui/FormScrollView';
@@ -9,17 +10,14 @@ import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 /** Anchors the content at the top, so that an inline error moves nothing above it. */
 export function OnboardingLayout({ children }: { children: ReactNode }): ReactElement {
     const { tw } = useTheme();
-    const isCompact = useIsCompactHeight();
-    const paddingTop = useSafeAreaInsets().top + (isCompact ? 20 : 88);
+    const spacing = useIsCompactHeight() ? 'gap-6 px-5 pt-6' : 'gap-12 px-7 pt-22';
+    const insets = useSafeAreaInsets();
     const paddingBottom = useBottomPadding();
 
     return (
         <BrandScreen>
-            <FormScrollView
-                contentContainerStyle={[
-                    tw`px-7 ${isCompact ? 'gap-6' : 'gap-12'}`,
-                    { paddingTop, paddingBottom },
-                ]}>
+            <View style={{ height: insets.top }} />
+            <FormScrollView contentContainerStyle={[tw`${spacing}`, { paddingBottom }]}>
                 {children}
             </FormScrollView>
         </BrandScreen>

@@ -8,7 +8,6 @@ import { SectionNote } from '@/components/ui/SectionNote';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/contexts/ThemeContext';
-import { getFirstName } from '@/lib/names';
 import { FriendRemovalRows } from './FriendRemovalRows';
 
 interface FriendSheetProps {
@@ -39,9 +38,7 @@ export function FriendSheet({
                     title="Groups"
                     action={{ label: 'New group', onPress: openNewGroup }}
                 />
-                <SectionNote>
-                    {`In a group, ${getFirstName(friend.displayName)} sees all your posts for it, earlier ones too.`}
-                </SectionNote>
+                <SectionNote>{"Members see a group's posts, earlier ones too."}</SectionNote>
                 {groups.map((group) => {
                     const isMember = group.memberIds.includes(friend.id);
                     return (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { formatCount } from '@/lib/format';
 import { getFirstName } from '@/lib/names';
 
@@ -23,8 +24,10 @@ interface RequestsBannerProps {
 
 export function RequestsBanner({ requests, sentCount }: RequestsBannerProps): ReactElement | null {
     const { tw } = useTheme();
+    const isCompact = useIsCompactWidth();
     const hasIncoming = requests.length > 0;
     if (!hasIncoming && sentCount === 0) return null;
+    const icon = hasIncoming ? 'person-add' : 'paper-plane';
 
     return (
         <View style={tw`mx-5 mt-1 rounded-2xl ${hasIncoming ? 'bg-primary-fill' : 'bg-fill'}`}>
@@ -32,12 +35,7 @@ export function RequestsBanner({ requests, sentCount }: RequestsBannerProps): Re
                 <ListRow
                     title="Requests"
                     subtitle={summarizeRequests(requests, sentCount)}
-                    leading={
-                        <IconTile
-                            icon={hasIncoming ? 'person-add' : 'paper-plane'}
-                            tone="primary"
-                        />
-                    }
+                    leading={!isCompact && <IconTile icon={icon} tone="primary" />}
                     hasChevron
                     onPress={() => router.navigate('/requests')}
                 />

@@ -55,8 +55,7 @@ export function GroupEditor({ initialGroup, friends }: GroupEditorProps): ReactE
             {isNew && <GroupNameSuggestions onSelect={form.changeName} />}
             <SectionTitle title={formatCount(form.memberIds.length, 'member')} />
             <SectionNote>
-                Members see all your posts for this group, earlier ones too. Only you know who is in
-                it.
+                They see your posts for this group, earlier ones too. Only you know who is in it.
             </SectionNote>
         </>
     );

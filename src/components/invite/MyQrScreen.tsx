@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { ThemeScope, useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
@@ -49,6 +50,7 @@ export function MyQrScreen(): ReactElement {
                         <Text
                             variant="caption"
                             color="on-brand-secondary"
+                            maxFontScale={MAX_CONTROL_FONT_SCALE}
                             isCentered
                             style={tw`max-w-72`}>
                             {"You'll see each other's posts once you both follow."}

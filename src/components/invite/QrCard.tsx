@@ -6,6 +6,7 @@ import { useProfileQuery } from '@/api/profile';
 import { Avatar } from '@/components/ui/Avatar';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { describeInviteExpiry } from '@/lib/inviteLink';
@@ -36,7 +37,12 @@ export function QrCard({ invite }: { invite: Invite | undefined }): ReactElement
                     />
                 )}
             </View>
-            <Text variant="header" isCentered numberOfLines={2} style={tw`min-h-6 max-w-full`}>
+            <Text
+                variant="header"
+                isCentered
+                numberOfLines={2}
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
+                style={tw`min-h-6 max-w-full`}>
                 {profile?.displayName}
             </Text>
             {invite ? (
@@ -50,7 +56,11 @@ export function QrCard({ invite }: { invite: Invite | undefined }): ReactElement
             ) : (
                 <Skeleton style={{ width: codeSize, height: codeSize }} />
             )}
-            <Text variant="metadata" color="label-secondary" isCentered>
+            <Text
+                variant="metadata"
+                color="label-secondary"
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
+                isCentered>
                 {invite ? describeInviteExpiry(invite.expiresAt) : 'Loading your code'}
             </Text>
         </View>

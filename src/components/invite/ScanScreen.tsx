@@ -55,7 +55,7 @@ export function ScanScreen(): ReactElement {
                 {!isGranted && permission.status !== null && (
                     <CameraPermissionState
                         permission={permission}
-                        explanation="Pinfolk needs the camera to scan a friend's code. You can also choose a saved image of it."
+                        explanation="Pinfolk needs the camera to scan a friend's code."
                     />
                 )}
             </View>

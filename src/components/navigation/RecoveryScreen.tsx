@@ -32,7 +32,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactEleme
                     icon="bandage-outline"
                     title="Something went wrong"
                     message="Your posts and drafts are safe."
-                    action={{ label: 'Restart Pinfolk', icon: 'refresh', onPress: restartApp }}
+                    action={{ label: 'Restart', icon: 'refresh', onPress: restartApp }}
                 />
             </ThemeScope>
         </SafeAreaView>

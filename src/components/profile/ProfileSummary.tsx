@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
@@ -37,10 +38,15 @@ export function ProfileSummary({ profile, children }: ProfileSummaryProps): Reac
     return (
         <View style={tw`items-center gap-3 px-5 pb-3`}>
             <Avatar user={profile} size={isCompact ? 72 : 96} />
-            <Text role="heading" variant="title" isCentered style={tw`max-w-full`}>
+            <Text
+                role="heading"
+                variant="title"
+                maxFontScale={MAX_CONTROL_FONT_SCALE}
+                isCentered
+                style={tw`max-w-full`}>
                 {profile.displayName}
             </Text>
-            <View style={tw`flex-row gap-4`}>
+            <View style={tw`flex-row flex-wrap justify-center gap-x-4`}>
                 <Count count={profile.postCount} singular="Post" plural="Posts" />
                 <Count count={profile.cityCount} singular="City" plural="Cities" />
                 {profile.friendCount !== undefined && (

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/Chip';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 const OPTIONS = [
     { appearance: 'system', label: 'System', icon: 'contrast' },
@@ -13,11 +14,12 @@ const OPTIONS = [
 
 export function AppearancePicker(): ReactElement {
     const { tw } = useTheme();
+    const direction = useIsCompactWidth() ? 'flex-col' : 'flex-row flex-wrap';
     const { settingsStore } = useServices();
     const selectedAppearance = useStore(settingsStore, (state) => state.appearance);
 
     return (
-        <View role="radiogroup" style={tw`flex-row flex-wrap gap-2 px-5 py-1`}>
+        <View role="radiogroup" style={tw`${direction} gap-2 px-5 py-1`}>
             {OPTIONS.map(({ appearance, label, icon }) => (
                 <Chip
                     key={appearance}

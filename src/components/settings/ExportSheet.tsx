@@ -16,7 +16,7 @@ const MESSAGES_BY_STATUS: Record<MutationStatus, SheetMessageProps> = {
         tone: 'primary',
         title: 'Download my data',
         message:
-            'One ZIP file with your photos, videos, posts, places, comments, friends and groups. It can be large, so Wi-Fi is best.',
+            'One large ZIP file of your photos, videos, posts, places, comments, friends and groups.',
     },
     pending: {
         icon: 'download',

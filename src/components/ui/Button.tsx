@@ -55,7 +55,7 @@ export function Button(props: ButtonProps): ReactElement {
                 props.style,
             ]}>
             {isLoading && <ActivityIndicator size="small" color={colors[color]} />}
-            {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+            {icon && !isLoading && <Icon name={icon} size={18} color={color} isScalable />}
             <Text
                 variant={textVariant}
                 weight={weight}

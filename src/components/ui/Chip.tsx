@@ -35,7 +35,7 @@ export function Chip(props: ChipProps): ReactElement {
                 isSelected && tw`bg-primary`,
                 props.style,
             ]}>
-            {icon && <Icon name={icon} size={16} color={color} />}
+            {icon && <Icon name={icon} size={16} color={color} isScalable />}
             <Text
                 variant="caption"
                 weight="semibold"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
@@ -25,11 +26,12 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
     const { tw } = useTheme();
     const { height, fontScale } = useWindowDimensions();
     const isCompact = useIsCompactHeight();
+    const padding = useIsCompactWidth() ? 'p-5' : 'px-8 py-6';
     // An inline state shares the screen with the list's header.
     const hasRoom = props.isInline ? !isCompact : height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
 
     const content = (
-        <View style={tw`grow items-center justify-center gap-6 px-8 py-6`}>
+        <View style={tw`grow items-center justify-center gap-6 ${padding}`}>
             {hasIllustration && hasRoom && <Illustration icon={icon} />}
             <View style={tw`max-w-full gap-2`}>
                 <Text role="heading" variant="title" isCentered>

@@ -26,7 +26,7 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
     const { title, subtitle, icon, action, selection, onPress } = props;
-    const { tw, colors } = useTheme();
+    const { tw, colors, fontScale } = useTheme();
     const color = props.isDestructive ? 'destructive' : 'label';
     const rowStyle = tw`min-h-14 flex-1 flex-row items-center gap-3.5 py-2.5 pl-5 ${action ? 'pr-2' : 'pr-5'}`;
 
@@ -35,7 +35,7 @@ export function ListRow(props: ListRowProps): ReactElement {
             {icon && <Icon name={icon} color={color} />}
             {props.leading}
             <View style={tw`flex-1`}>
-                <Text weight="semibold" color={color} numberOfLines={2}>
+                <Text weight="semibold" color={color} numberOfLines={Math.round(2 * fontScale)}>
                     {title}
                 </Text>
                 {subtitle ? (

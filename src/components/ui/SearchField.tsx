@@ -17,7 +17,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
     const { tw, colors } = useTheme();
     return (
         <View style={tw`min-h-11 flex-row items-center gap-2 rounded-xl bg-fill pl-3`}>
-            <Icon name="search" size={18} color="label-secondary" />
+            <Icon name="search" size={18} color="label-secondary" isScalable />
             <TextInput
                 aria-label={label}
                 placeholder={label}

@@ -51,7 +51,7 @@ export function ToastHost(): ReactElement | null {
                     variant="caption"
                     weight="semibold"
                     maxFontScale={MAX_CONTROL_FONT_SCALE}
-                    style={tw`shrink py-1.5`}>
+                    style={tw`min-w-0 shrink py-1.5`}>
                     {message}
                 </Text>
                 {action && (

@@ -20,6 +20,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { formatCount } from '@/lib/format';
@@ -27,6 +28,7 @@ import { formatCount } from '@/lib/format';
 export default function FriendsScreen(): ReactElement {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
+    const isCompact = useIsCompactHeight();
     const [selectedFriend, setSelectedFriend] = useState<Friend | null>(null);
     const friendsQuery = useFriendsQuery();
     const groupsQuery = useGroupsQuery();
@@ -83,7 +85,7 @@ export default function FriendsScreen(): ReactElement {
                         </>
                     }
                     emptyState={
-                        <View style={tw`pt-10`}>
+                        <View style={!isCompact && tw`pt-16`}>
                             <EmptyState
                                 icon="people-outline"
                                 title="No friends yet"

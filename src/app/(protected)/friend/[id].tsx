@@ -61,7 +61,7 @@ export default function FriendScreen(): ReactElement {
                 view={view}
                 summary={
                     <ProfileSummary profile={friend}>
-                        <Text variant="metadata" color="label-secondary">
+                        <Text variant="metadata" color="label-secondary" isCentered>
                             Friends since {formatDate(friend.since)}
                         </Text>
                     </ProfileSummary>

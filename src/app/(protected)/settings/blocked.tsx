@@ -50,12 +50,8 @@ export default function BlockedPeopleScreen(): ReactElement {
                 <EmptyState
                     icon="ban-outline"
                     title="Nobody is blocked"
-                    message="You can block someone in Friends or in Requests, or when you report their post."
-                    action={{
-                        label: 'Back to Settings',
-                        variant: 'secondary',
-                        onPress: navigateBack,
-                    }}
+                    message="You can block someone in Friends or in Requests."
+                    action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
                     isInline
                 />
             ) : (

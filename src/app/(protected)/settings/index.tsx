@@ -11,9 +11,11 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 export default function SettingsScreen(): ReactElement {
     const { tw } = useTheme();
+    const isCompact = useIsCompactWidth();
     const profile = useProfileQuery().data;
     const [isExportOpen, setIsExportOpen] = useState(false);
 
@@ -23,7 +25,7 @@ export default function SettingsScreen(): ReactElement {
             <ListRow
                 title={profile?.displayName ?? 'Edit profile'}
                 subtitle={profile?.email}
-                leading={profile && <Avatar user={profile} />}
+                leading={profile && !isCompact && <Avatar user={profile} />}
                 hasChevron
                 onPress={() => router.navigate('/edit-profile')}
             />
