@@ -45,7 +45,6 @@ export default function RequestsScreen(): ReactElement {
                     title="No requests"
                     message="People who scan your code show up here."
                     action={ADD_FRIEND_ACTION}
-                    isInline
                 />
             )}
         </ScrollScreen>

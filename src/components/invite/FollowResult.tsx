@@ -10,7 +10,7 @@ const MESSAGES_BY_STATUS: Record<FollowResponse['status'], SheetMessageProps> = 
         tone: 'primary',
         title: 'Request sent',
         message:
-            "Once they follow back, you'll see each other's posts, earlier ones too. You can cancel it under Friends.",
+            "Once they follow back, you'll see each other's posts, earlier ones too. You can cancel in the Friends tab.",
     },
     friends: {
         icon: 'people',

@@ -39,7 +39,7 @@ export function InviteSheet({ token, onClose }: InviteSheetProps): ReactElement 
                     icon="person-add"
                     tone="primary"
                     title="Follow the sender?"
-                    message="Only if you know who sent this invite. They'll see your name and photo and, once they follow back, your posts, earlier ones too."
+                    message="Follow only people you know. They'll see your name and photo. Once they follow back, they'll see your posts, earlier ones too."
                 />
             )}
         </Sheet>

@@ -40,7 +40,7 @@ export function QrCard({ invite }: { invite: Invite | undefined }): ReactElement
             <Text
                 variant="header"
                 isCentered
-                numberOfLines={2}
+                numberOfLines={isCompact ? 1 : 2}
                 maxFontScale={MAX_CONTROL_FONT_SCALE}
                 style={tw`min-h-6 max-w-full`}>
                 {profile?.displayName}

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useRequestsQuery } from '@/api/requests';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useShowToast } from '@/hooks/useShowToast';
+import { getFirstName } from '@/lib/names';
 
 const POLL_INTERVAL_MS = 3_000;
 
@@ -21,7 +22,7 @@ export function useNewRequestToast(): void {
         const newRequest = requests?.find(({ user }) => !previousUserIds.includes(user.id));
         if (!newRequest) return;
         showToast({
-            message: `${newRequest.user.displayName} follows you`,
+            message: `${getFirstName(newRequest.user.displayName)} follows you`,
             tone: 'success',
             action: { label: 'View', onPress: () => router.navigate('/requests') },
         });

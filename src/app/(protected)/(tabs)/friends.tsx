@@ -89,7 +89,7 @@ export default function FriendsScreen(): ReactElement {
                             <EmptyState
                                 icon="people-outline"
                                 title="No friends yet"
-                                message="Nobody can search for you here. Show your code, or send it as a link."
+                                message="Nobody can search for you here. Show your code or send a link."
                                 action={ADD_FRIEND_ACTION}
                                 isInline
                             />

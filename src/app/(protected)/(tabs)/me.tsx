@@ -77,7 +77,7 @@ export default function MeScreen(): ReactElement {
                         <EmptyState
                             icon="camera-outline"
                             title="Nothing shared yet"
-                            message="Your photos and places collect here."
+                            message="Your posts collect here."
                             action={NEW_POST_ACTION}
                             isInline
                         />

@@ -52,7 +52,6 @@ export default function BlockedPeopleScreen(): ReactElement {
                     title="Nobody is blocked"
                     message="You can block someone in Friends or in Requests."
                     action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
-                    isInline
                 />
             ) : (
                 <>

@@ -36,7 +36,7 @@ const TOPICS: Topic[] = [
     {
         icon: 'map-outline',
         title: 'Google',
-        text: 'Google serves the map, so it learns which areas you look at, but not your posts. If the app crashes, Google Crashlytics gets technical details without any of your content.',
+        text: 'Google serves the map, so it learns which areas you look at, but not your posts. If the app crashes, Google Crashlytics gets technical details without any of your content. On Android, the QR scanner can send Google usage statistics.',
     },
 ];
 
