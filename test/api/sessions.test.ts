@@ -53,3 +53,13 @@ test('a session token is stored hashed', async () => {
     expect(rows).toContain(member.id);
     expect(rows).not.toContain(member.token);
 });
+
+test('simultaneous requests are each answered for their own session', async () => {
+    const members = await Promise.all(Array.from({ length: 10 }, () => createMember(api)));
+    await members[0].request('DELETE', '/auth/session');
+
+    const responses = await Promise.all(members.map((member) => member.send('GET', '/me')));
+
+    const expectedIds = [undefined, ...members.slice(1).map((member) => member.id)];
+    expect(responses.map((response) => response.body.id)).toEqual(expectedIds);
+});

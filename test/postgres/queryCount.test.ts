@@ -6,8 +6,8 @@ import { createMember, createPost } from '../support/factories';
 
 const api = await setUpPostgresApi();
 
-// One statement for the session, and one pipeline of BEGIN, the viewer, the page and COMMIT.
-test.each([0, 20])('a feed page of %i posts takes five statements', async (postCount) => {
+// One statement for the session, and one for the page.
+test.each([0, 20])('a feed page of %i posts takes two statements', async (postCount) => {
     const viewer = await createMember(api);
     for (let index = 0; index < postCount; index++) {
         const author = await createFriendOf(api, viewer);
@@ -20,5 +20,5 @@ test.each([0, 20])('a feed page of %i posts takes five statements', async (postC
     const { posts } = await viewer.request('GET', '/feed');
 
     expect(posts).toHaveLength(postCount);
-    expect(query).toHaveBeenCalledTimes(5);
+    expect(query).toHaveBeenCalledTimes(2);
 });

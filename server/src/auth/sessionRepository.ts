@@ -1,6 +1,8 @@
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { compileQuery, queryBuilder, type Bind } from '../db/compileQuery';
 import type { QueryContext } from '../db/database';
+import { matchAny } from '../db/expressions';
 import type { SessionRow, Timestamp } from '../db/tables';
 
 export interface Session extends SessionRow {
@@ -17,22 +19,27 @@ export interface SessionRepository {
     deleteExpired(now: Timestamp): Promise<void>;
 }
 
-const selectSession = compileQuery((bind: Bind<{ tokenHash: string }>) =>
+const selectSessions = compileQuery((bind: Bind<{ tokenHashes: string[] }>) =>
     queryBuilder
         .selectFrom('sessions')
         .innerJoin('users', 'users.id', 'sessions.userId')
         .select(['tokenHash', 'userId', 'expiresAt'])
         .select(sql<boolean>`display_name is not null`.as('hasProfile'))
-        .where('tokenHash', '=', bind('tokenHash'))
+        .where('tokenHash', '=', matchAny(bind('tokenHashes')))
         .where('deleted', 'is', false),
 );
 
 export function createSessionRepository({ db }: QueryContext): SessionRepository {
+    async function findSessions(tokenHashes: readonly string[]): Promise<(Session | undefined)[]> {
+        const { rows } = await db.executeQuery(selectSessions({ tokenHashes: [...tokenHashes] }));
+        return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+    }
+
+    // Requests that arrive in one turn of the event loop share a query. Nothing is cached.
+    const loader = new DataLoader(findSessions, { cache: false, batchScheduleFn: setImmediate });
+
     return {
-        async findByTokenHash(tokenHash) {
-            const { rows } = await db.executeQuery(selectSession({ tokenHash }));
-            return rows[0];
-        },
+        findByTokenHash: (tokenHash) => loader.load(tokenHash),
         async insert(session) {
             await db.insertInto('sessions').values(session).execute();
         },

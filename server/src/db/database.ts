@@ -4,7 +4,7 @@ import { camelCasePlugin } from './compileQuery';
 import { Connection } from './connection';
 import { migrateDatabase } from './migrate';
 import { createPool } from './pool';
-import { queryAsViewer, VIEWER_ROLE } from './queryAsViewer';
+import { createViewerPool, queryAsViewer, VIEWER_ROLE } from './queryAsViewer';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
@@ -25,23 +25,27 @@ export interface Database extends QueryContext {
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
     await migrateDatabase(databaseUrl);
 
-    const pool = createPool({
+    const config = {
         connectionString: databaseUrl,
         max: POOL_SIZE,
-        pipeline: true,
         query_timeout: QUERY_TIMEOUT_MS,
-    });
+    };
+    const ownerPool = createPool(config);
+    const viewerPool = createViewerPool(config);
     const dialect = new PostgresDialect({
         pool: {
-            // Connection lacks the overload of `query` for cursors, which pipelining rules out.
-            connect: async () => (await Connection.acquire(pool)) as unknown as PostgresPoolClient,
-            end: () => pool.end(),
+            // Connection lacks the overload of `query` for cursors, which no repository uses.
+            connect: async () =>
+                (await Connection.acquire(ownerPool)) as unknown as PostgresPoolClient,
+            end: () => ownerPool.end(),
         },
     });
     const database: Database = {
         db: new Kysely({ dialect, plugins: [camelCasePlugin] }),
-        queryAsViewer: (viewerId, query) => queryAsViewer(pool, viewerId, query),
-        close: () => pool.end(),
+        queryAsViewer: (viewerId, query) => queryAsViewer(viewerPool, viewerId, query),
+        async close() {
+            await Promise.all([ownerPool.end(), viewerPool.end()]);
+        },
     };
 
     try {

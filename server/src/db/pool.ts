@@ -18,7 +18,8 @@ function parseUtcTimestamp(text: string): Timestamp {
  */
 function ignoreConnectionError(): void {}
 
-export function createPool(config: pg.PoolConfig): pg.Pool {
+/** `setupSql` runs once on each new connection. */
+export function createPool(config: pg.PoolConfig, setupSql = ''): pg.Pool {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseUtcTimestamp);
     types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -30,7 +31,7 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
         types,
         async onConnect(client) {
             client.on('error', ignoreConnectionError);
-            await client.query(SESSION_SETTINGS_SQL);
+            await client.query(`${SESSION_SETTINGS_SQL}; ${setupSql}`);
         },
         ...config,
     });
