@@ -15,7 +15,7 @@ export function defineStorageSuite(storage: MediaStorage) {
 
     async function readText(name: string, range?: ByteRange) {
         const { body, byteLength } = (await storage.readObject(name, range))!;
-        return { text: String(await buffer(body)), byteLength };
+        return { text: String(await buffer(Readable.from(body))), byteLength };
     }
 
     test('reads a written object', async () => {

@@ -108,6 +108,9 @@ async function createMediaEntry(
         path,
         modifiedAt,
         byteLength,
-        openBody: async () => (await openObject(storage, name)).body,
+        async openBody() {
+            const { body } = await openObject(storage, name);
+            return Buffer.isBuffer(body) ? Readable.from(body) : body;
+        },
     };
 }

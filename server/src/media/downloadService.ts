@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { MediaSize } from '@pinfolk/contract';
 import parseRange from 'range-parser';
 import type { AppDependencies } from '../dependencies';
@@ -47,7 +48,7 @@ export function openObject(
     storage: MediaStorage,
     name: string,
     range?: ByteRange,
-): Promise<ObjectContent> {
+): Promise<ObjectContent<Readable | Buffer>> {
     return requireObject(storage.readObject(name, range));
 }
 

@@ -1,4 +1,4 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, fstatSync } from 'node:fs';
 import { mkdir, open, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -6,6 +6,8 @@ import { ignoreMissingFile } from '../storageErrors';
 import type { MediaStorage } from './mediaStorage';
 
 const SUBDIRECTORY_NAME_LENGTH = 2;
+/** A stream's chunk size. Streaming a single chunk would add only overhead. */
+const MAX_BUFFERED_BYTES = 64 * 1024;
 
 /** Objects are spread over subdirectories by name prefix. */
 export function getObjectPath(rootDirectory: string, name: string): string {
@@ -24,10 +26,16 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
         async readObject(name, range) {
             const file = await open(getObjectPath(rootDirectory, name)).catch(ignoreMissingFile);
             if (!file) return null;
-            const { start, end } = range ?? { start: 0, end: (await file.stat()).size - 1 };
-            // With `end`, the stream needs no further read to detect the end of the file.
-            const body = file.createReadStream({ start, end: Math.max(end, 0) });
-            return { body, byteLength: end - start + 1 };
+            // Opening the file has loaded its inode, so fstat does not block.
+            const { start, end } = range ?? { start: 0, end: fstatSync(file.fd).size - 1 };
+            const byteLength = end - start + 1;
+            if (byteLength > MAX_BUFFERED_BYTES) {
+                return { body: file.createReadStream({ start, end }), byteLength };
+            }
+            const { buffer, bytesRead } = await file
+                .read({ buffer: Buffer.allocUnsafe(byteLength), position: start })
+                .finally(() => file.close());
+            return { body: buffer.subarray(0, bytesRead), byteLength: bytesRead };
         },
 
         async getByteLength(name) {

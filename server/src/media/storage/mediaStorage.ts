@@ -6,8 +6,8 @@ export interface ByteRange {
     end: number;
 }
 
-export interface ObjectContent {
-    body: Readable;
+export interface ObjectContent<Body = Readable> {
+    body: Body;
     /** The number of bytes that `body` yields. */
     byteLength: number;
 }
@@ -17,7 +17,7 @@ export interface MediaStorage {
     /** Resolves once the object is durable. An interrupted write can leave a partial object. */
     writeObject(name: string, content: ObjectContent): Promise<void>;
     /** Returns null for a missing object. `range` must lie within the object. */
-    readObject(name: string, range?: ByteRange): Promise<ObjectContent | null>;
+    readObject(name: string, range?: ByteRange): Promise<ObjectContent<Readable | Buffer> | null>;
     /** Returns null for a missing object. */
     getByteLength(name: string): Promise<number | null>;
     /** Succeeds for a missing object. */
