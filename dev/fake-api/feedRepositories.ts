@@ -5,6 +5,7 @@ import {
     PIN_ROW_LIMIT,
     type PinFilter,
     type PinRepository,
+    type SerializedPin,
 } from '../../server/src/posts/pinRepository';
 import type {
     VisiblePost,
@@ -69,16 +70,17 @@ export function createMemoryVisiblePostRepository(store: MemoryStore): VisiblePo
     };
 }
 
-function selectPins(rows: PostRow[], filter: PinFilter): Pin[] {
+function selectPins(rows: PostRow[], filter: PinFilter): SerializedPin[] {
     return sortNewestFirst(rows)
         .filter((post) => post.createdAt >= filter.minCreatedAt)
-        .flatMap(({ id: postId, authorId, place, media: [firstItem], createdAt }) => {
+        .flatMap(({ id: postId, authorId, place, media: [firstItem], createdAt }): Pin[] => {
             if (!place || !firstItem || !isInBoundingBox(place, filter)) return [];
             const { lat, lon, cityKey, cityName } = place;
             const thumbnailKey = firstItem.posterKey ?? firstItem.key;
-            return { postId, authorId, lat, lon, cityKey, cityName, thumbnailKey, createdAt };
+            return [{ postId, authorId, lat, lon, cityKey, cityName, thumbnailKey, createdAt }];
         })
-        .slice(0, PIN_ROW_LIMIT);
+        .slice(0, PIN_ROW_LIMIT)
+        .map((pin) => JSON.stringify(pin));
 }
 
 export function createMemoryPinRepository(store: MemoryStore): PinRepository {

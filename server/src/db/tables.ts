@@ -93,8 +93,9 @@ interface PostTable extends Omit<PostRow, 'media'> {
     lat: GeneratedAlways<number | null>;
     lon: GeneratedAlways<number | null>;
     cityKey: GeneratedAlways<string | null>;
-    cityName: GeneratedAlways<string | null>;
     thumbnailKey: GeneratedAlways<string | null>;
+    /** A Pin as JSON text. */
+    pin: GeneratedAlways<string | null>;
 }
 
 export interface PostGroupRow {

@@ -1,20 +1,10 @@
-import {
-    MAX_PIN_COUNT,
-    RECENT_POST_DAYS,
-    type BoundingBox,
-    type Pin,
-    type PinList,
-} from '@pinfolk/contract';
+import { RECENT_POST_DAYS, type BoundingBox } from '@pinfolk/contract';
 import { getTimestampAfterDays, type Clock } from '../clock';
 import type { AppDependencies } from '../dependencies';
 import { getFriend } from '../friends/friendshipService';
 import { getGroup } from '../groups/groupService';
 import { MIN_TIMESTAMP } from '../http/pagination';
-import type { PinFilter } from './pinRepository';
-
-function buildPinList(rows: Pin[]): PinList {
-    return { pins: rows.slice(0, MAX_PIN_COUNT), isTruncated: rows.length > MAX_PIN_COUNT };
-}
+import type { PinFilter, SerializedPin } from './pinRepository';
 
 function buildRecentFilter(box: BoundingBox, clock: Clock): PinFilter {
     return { ...box, minCreatedAt: getTimestampAfterDays(clock.now(), -RECENT_POST_DAYS) };
@@ -25,12 +15,12 @@ export async function getRecentPins(
     viewerId: string,
     box: BoundingBox,
     groupId: string | undefined,
-): Promise<PinList> {
+): Promise<SerializedPin[]> {
     const filter = buildRecentFilter(box, clock);
-    if (!groupId) return buildPinList(await repositories.pins.listAll(viewerId, filter));
+    if (!groupId) return repositories.pins.listAll(viewerId, filter);
 
     const { memberIds } = await getGroup(repositories, viewerId, groupId);
-    return buildPinList(await repositories.pins.listByAuthors(viewerId, memberIds, filter));
+    return repositories.pins.listByAuthors(viewerId, memberIds, filter);
 }
 
 /** Own posts have no age limit. */
@@ -38,9 +28,9 @@ export async function getOwnPins(
     { repositories }: AppDependencies,
     userId: string,
     box: BoundingBox,
-): Promise<PinList> {
+): Promise<SerializedPin[]> {
     const filter = { ...box, minCreatedAt: MIN_TIMESTAMP };
-    return buildPinList(await repositories.pins.listByAuthors(userId, [userId], filter));
+    return repositories.pins.listByAuthors(userId, [userId], filter);
 }
 
 export async function getFriendPins(
@@ -48,9 +38,9 @@ export async function getFriendPins(
     viewerId: string,
     friendId: string,
     box: BoundingBox,
-): Promise<PinList> {
+): Promise<SerializedPin[]> {
     const { repositories, clock } = dependencies;
     const friend = await getFriend(dependencies, viewerId, friendId);
     const filter = buildRecentFilter(box, clock);
-    return buildPinList(await repositories.pins.listByAuthors(viewerId, [friend.id], filter));
+    return repositories.pins.listByAuthors(viewerId, [friend.id], filter);
 }

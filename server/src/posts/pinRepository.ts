@@ -1,5 +1,5 @@
-import { MAX_PIN_COUNT, type BoundingBox, type Pin } from '@pinfolk/contract';
-import { sql } from 'kysely';
+import { MAX_PIN_COUNT, type BoundingBox } from '@pinfolk/contract';
+import { sql, type CompiledQuery } from 'kysely';
 import { compileQuery, type Bind } from '../db/compileQuery';
 import type { QueryContext } from '../db/database';
 import { matchAny } from '../db/expressions';
@@ -13,28 +13,26 @@ export interface PinFilter extends BoundingBox {
     minCreatedAt: Timestamp;
 }
 
+/** A Pin as JSON text, which is stored with its post and sent without being parsed. */
+export type SerializedPin = string;
+
 /** Lists hold up to PIN_ROW_LIMIT pins, newest first. */
 export interface PinRepository {
-    listAll(viewerId: string, filter: PinFilter): Promise<Pin[]>;
-    listByAuthors(viewerId: string, authorIds: string[], filter: PinFilter): Promise<Pin[]>;
+    listAll(viewerId: string, filter: PinFilter): Promise<SerializedPin[]>;
+    listByAuthors(
+        viewerId: string,
+        authorIds: string[],
+        filter: PinFilter,
+    ): Promise<SerializedPin[]>;
 }
 
 const pinQuery = viewerPostQuery
-    .select([
-        'postId',
-        'posts.authorId',
-        'lat',
-        'lon',
-        'cityKey',
-        'cityName',
-        'thumbnailKey',
-        'createdAt',
-    ])
+    .select('pin')
     .orderBy('postCreatedAt', 'desc')
     .orderBy('postId', 'desc')
     .limit(sql.lit(PIN_ROW_LIMIT))
-    // The place columns are not null for a post inside a bounding box.
-    .$castTo<Pin>();
+    // Every post inside a bounding box has a pin.
+    .$narrowType<{ pin: string }>();
 
 // The viewer's recent posts are few, so they are filtered; a (lat, lon) index would be slower.
 function buildPinQuery(bind: Bind<PinFilter>): typeof pinQuery {
@@ -57,9 +55,17 @@ const selectAuthorPins = compileQuery((bind: Bind<PinFilter & { authorIds: strin
 );
 
 export function createPinRepository({ queryAsViewer }: QueryContext): PinRepository {
+    async function listPins(
+        viewerId: string,
+        query: CompiledQuery<{ pin: string }>,
+    ): Promise<SerializedPin[]> {
+        const rows = await queryAsViewer(viewerId, query);
+        return rows.map((row) => row.pin);
+    }
+
     return {
-        listAll: (viewerId, filter) => queryAsViewer(viewerId, selectPins(filter)),
+        listAll: (viewerId, filter) => listPins(viewerId, selectPins(filter)),
         listByAuthors: (viewerId, authorIds, filter) =>
-            queryAsViewer(viewerId, selectAuthorPins({ ...filter, authorIds })),
+            listPins(viewerId, selectAuthorPins({ ...filter, authorIds })),
     };
 }

@@ -29,29 +29,39 @@ export interface VisiblePostRepository {
 /** Starts from post_viewers, whose indexes hold each viewer's posts in order. */
 export const viewerPostQuery = queryBuilder
     .selectFrom('postViewers')
-    .innerJoin('posts', 'posts.id', 'postViewers.postId')
+    .innerJoin('posts', (join) =>
+        join.onRef('posts.createdAt', '=', 'postCreatedAt').onRef('posts.id', '=', 'postId'),
+    )
     .where('viewerId', '=', currentViewerId);
 
+const likeSummary = sql<Pick<Post, 'likeCount' | 'isLikedByViewer'>>`(
+    select count(*) as like_count,
+        count(*) filter (where user_id = ${currentViewerId}) > 0 as is_liked_by_viewer
+    from likes where post_id = posts.id)`;
+
 // Row-level security limits each subquery to the rows that the viewer may see.
-const postQuery = viewerPostQuery.select([
-    'posts.id',
-    'posts.authorId',
-    'caption',
-    'media',
-    'place',
-    'audience',
-    'state',
-    'createdAt',
-    'updatedAt',
-    sql<Post['author']>`(select ${userSummaryJson} from users where id = posts.author_id)`.as(
-        'author',
-    ),
-    sql<string[]>`array(select group_id from post_groups where post_id = posts.id)`.as('groupIds'),
-    sql<number>`(select count(*) from likes where post_id = posts.id)`.as('likeCount'),
-    sql<number>`(select count(*) from comments where post_id = posts.id)`.as('commentCount'),
-    sql<boolean>`(select count(*) > 0 from likes
-        where post_id = posts.id and user_id = ${currentViewerId})`.as('isLikedByViewer'),
-]);
+const postQuery = viewerPostQuery
+    .crossJoinLateral(likeSummary.as('likeSummary'))
+    .select([
+        'posts.id',
+        'posts.authorId',
+        'caption',
+        'media',
+        'place',
+        'audience',
+        'state',
+        'createdAt',
+        'updatedAt',
+        'likeCount',
+        'isLikedByViewer',
+        sql<Post['author']>`(select ${userSummaryJson} from users where id = posts.author_id)`.as(
+            'author',
+        ),
+        sql<string[]>`array(select group_id from post_groups where post_id = posts.id)`.as(
+            'groupIds',
+        ),
+        sql<number>`(select count(*) from comments where post_id = posts.id)`.as('commentCount'),
+    ]);
 
 function buildPageQuery(bind: Bind<Cursor>): typeof postQuery {
     return postQuery

@@ -88,6 +88,24 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
         );
         create index on group_members (owner_id, member_id);
 
+        create function get_thumbnail_key(media json) returns text language sql immutable
+        return coalesce(media -> 0 ->> 'posterKey', media -> 0 ->> 'key');
+
+        -- The contract's Pin as JSON text; null for a post without a place.
+        create function serialize_pin(
+            id uuid, author_id uuid, created_at timestamptz, place json, media json
+        ) returns text language sql immutable strict
+        return (
+            select row_to_json(pin)::text from (
+                select id as "postId", author_id as "authorId",
+                    place -> 'lat' as lat, place -> 'lon' as lon,
+                    place -> 'cityKey' as "cityKey", place -> 'cityName' as "cityName",
+                    get_thumbnail_key(media) as "thumbnailKey",
+                    to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+                        as "createdAt"
+            ) pin
+        );
+
         create table posts (
             id uuid primary key,
             author_id uuid not null references users,
@@ -96,9 +114,9 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
             lat float8 generated always as ((place ->> 'lat')::float8) stored,
             lon float8 generated always as ((place ->> 'lon')::float8) stored,
             city_key text generated always as (place ->> 'cityKey') stored,
-            city_name text generated always as (place ->> 'cityName') stored,
-            thumbnail_key text generated always as (
-                coalesce(media -> 0 ->> 'posterKey', media -> 0 ->> 'key')
+            thumbnail_key text generated always as (get_thumbnail_key(media)) stored,
+            pin text generated always as (
+                serialize_pin(id, author_id, created_at, place, media)
             ) stored,
             audience text not null check (audience in ('all', 'groups')),
             state text not null check (state in ('published', 'deleted')),
@@ -107,6 +125,7 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
             media json not null
         );
         create index on posts (author_id, created_at, id);
+        create index on posts (created_at, id) include (lat, lon, pin);
 
         create table post_groups (
             post_id uuid not null references posts,
@@ -122,7 +141,7 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
             post_created_at timestamptz(3) not null,
             post_id uuid not null references posts,
             author_id uuid not null,
-            primary key (post_id, viewer_id)
+            primary key (post_id, viewer_id) include (author_id)
         );
         create index on post_viewers (viewer_id, post_created_at, post_id) include (author_id);
         create index on post_viewers (author_id, viewer_id, post_created_at, post_id);
@@ -165,7 +184,7 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
             created_at timestamptz(3) not null,
             text text not null
         );
-        create index on comments (post_id, created_at, id);
+        create index on comments (post_id, created_at, id) include (user_id);
         create index on comments (post_author_id, created_at, id);
         create index on comments (user_id);
 
