@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { formatGroupTitle } from '@/lib/map/cityGroups';
-import type { PinCluster } from '@/lib/map/clustering';
+import { formatGroupTitle, type PinGroup } from '@/lib/map/cityGroups';
 
 /** A marker's size is fixed before its text is laid out, so the width is an upper estimate. */
 const CHARACTER_WIDTH = 8.5;
@@ -15,12 +14,13 @@ const HEIGHT = 44;
 const TOP_ANCHOR = { x: 0.5, y: 0 };
 
 interface CityLabelProps {
-    cluster: PinCluster;
+    pins: PinGroup;
     onPress(): void;
 }
 
 /** A marker of its own under the photo, because a marker has only one tap target. */
-export function CityLabel({ cluster: { lat, lon, pins }, onPress }: CityLabelProps): ReactElement {
+export function CityLabel({ pins, onPress }: CityLabelProps): ReactElement {
+    const [{ lat, lon }] = pins;
     const { tw } = useTheme();
     const { MapMarker } = useServices().device.map;
     const title = formatGroupTitle(pins);

@@ -41,8 +41,7 @@ export function CityList({ scope, group, pins, actions, onRefresh }: CityListPro
                     <View style={tw`flex-1 gap-0.5`}>
                         <Text weight="semibold">{"The map isn't available"}</Text>
                         <Text variant="metadata" color="label-secondary">
-                            This version of Pinfolk was built without Google Maps. You can still
-                            browse posts by city.
+                            This version has no Google Maps. You can still browse by city.
                         </Text>
                     </View>
                 </View>

@@ -22,31 +22,27 @@ export function ClusterMarkers(props: ClusterMarkersProps): ReactElement {
     const { colorScheme } = useTheme();
     const clusters = useMemo(() => clusterPins(pins, viewport.zoom), [pins, viewport.zoom]);
     const expandedBounds = expandBounds(viewport.bounds);
-    const nearbyClusters = clusters.filter((cluster) => isInBoundingBox(cluster, expandedBounds));
-    const visibleClusters = clusters.filter((cluster) => isInBoundingBox(cluster, viewport.bounds));
+    const nearbyClusters = clusters.filter(([pin]) => isInBoundingBox(pin, expandedBounds));
+    const visibleClusters = clusters.filter(([pin]) => isInBoundingBox(pin, viewport.bounds));
 
     return (
         <>
             {nearbyClusters.map((cluster) => {
-                const isHighlighted = cluster.pins.some((pin) => pin.postId === highlightedPostId);
+                const isHighlighted = cluster.some((pin) => pin.postId === highlightedPostId);
                 return (
                     <PhotoMarker
-                        key={[cluster.pins[0].postId, cluster.pins.length, isHighlighted].join()}
-                        cluster={cluster}
+                        key={[cluster[0].postId, cluster.length, isHighlighted].join()}
+                        pins={cluster}
                         isHighlighted={isHighlighted}
-                        onPress={() => actions.openPosts(cluster.pins)}
+                        onPress={() => actions.openPosts(cluster)}
                     />
                 );
             })}
             {selectLabeledClusters(visibleClusters).map((cluster) => (
                 <CityLabel
-                    key={[
-                        cluster.pins[0].postId,
-                        formatGroupTitle(cluster.pins),
-                        colorScheme,
-                    ].join()}
-                    cluster={cluster}
-                    onPress={() => actions.openCity(cluster.pins)}
+                    key={[cluster[0].postId, formatGroupTitle(cluster), colorScheme].join()}
+                    pins={cluster}
+                    onPress={() => actions.openCity(cluster)}
                 />
             ))}
         </>

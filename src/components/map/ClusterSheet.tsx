@@ -8,6 +8,7 @@ import { SheetFrame } from '@/components/ui/SheetFrame';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { formatCount, formatDate } from '@/lib/format';
@@ -46,11 +47,15 @@ function PostTile({ pin, hasTitle, onPress }: PostTileProps): ReactElement {
             style={tw`w-1/3 px-1 pt-3`}>
             <PinThumbnail pin={pin} style={tw`mb-1.5 aspect-square w-full rounded-xl`} />
             {hasTitle && (
-                <Text variant="metadata" weight="semibold" numberOfLines={1}>
+                <Text
+                    variant="metadata"
+                    weight="semibold"
+                    numberOfLines={1}
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}>
                     {title}
                 </Text>
             )}
-            <Text variant="metadata" color="label-secondary">
+            <Text variant="metadata" color="label-secondary" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {date}
             </Text>
         </Touchable>

@@ -5,8 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useImageRetry } from '@/hooks/useImageRetry';
 import { formatCount } from '@/lib/format';
-import { formatGroupTitle } from '@/lib/map/cityGroups';
-import type { PinCluster } from '@/lib/map/clustering';
+import { formatGroupTitle, type PinGroup } from '@/lib/map/cityGroups';
 import { PinThumbnail } from './PinThumbnail';
 
 /** Includes the badge and the shadow, since the map clips a marker to its size. */
@@ -14,14 +13,14 @@ const MARKER_SIZE = { width: 76, height: 72 };
 const TIP_ANCHOR = { x: 0.5, y: 1 };
 
 interface PhotoMarkerProps {
-    cluster: PinCluster;
+    pins: PinGroup;
     isHighlighted: boolean;
     onPress(): void;
 }
 
 /** The newest photo of a cluster, with the number of its posts if there are several. */
-export function PhotoMarker({ cluster, isHighlighted, onPress }: PhotoMarkerProps): ReactElement {
-    const { lat, lon, pins } = cluster;
+export function PhotoMarker({ pins, isHighlighted, onPress }: PhotoMarkerProps): ReactElement {
+    const [{ lat, lon }] = pins;
     const { tw } = useTheme();
     const { MapMarker } = useServices().device.map;
     const { retryCount, reportFailure } = useImageRetry();

@@ -13,7 +13,7 @@ interface MapMessage {
 export function getEmptyMapMessage(scope: PinScope, group: Group | undefined): MapMessage {
     if (group || scope.type === 'friend') {
         return {
-            title: group ? `Nothing from ${group.name}` : 'No places yet',
+            title: group ? 'Nothing from this group' : 'No places yet',
             message: `No posts with a location in the last ${RECENT_POST_DAYS} days.`,
         };
     }

@@ -15,7 +15,7 @@ const LATEST_POST_COUNT = 20;
 const CENTER_TOLERANCE_POINTS = 3;
 /** Half of a city label; and the city cards with the label above them. */
 const MARKER_MARGINS = { x: 64, y: 140 };
-const MIN_FRAME_HEIGHT = 100;
+const MIN_FRAME_HEIGHT = 140;
 
 /** The centered part of a map in which a marker is clear of the edges and the overlays. */
 export function getMarkerFrame({ width, height }: Size, topInset: number): Size {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildPin, PIN_PLACES } from '../../../test/support/pinFixtures';
 import { clusterPins, selectLabeledClusters } from './clustering';
+import { getScreenOffset } from './projection';
 
 const { lisbon, belem, porto, atlantic } = PIN_PLACES;
 
@@ -8,17 +9,37 @@ describe('clusterPins', () => {
     test('merges overlapping pins, newest first', () => {
         const pins = [buildPin(1, lisbon), buildPin(2, porto)];
 
-        expect(clusterPins(pins, 3)).toMatchObject([{ pins: [pins[1], pins[0]] }]);
+        expect(clusterPins(pins, 3)).toEqual([[pins[1], pins[0]]]);
     });
 
     test('separates pins at the fractional zoom where they stop overlapping', () => {
         const pins = [buildPin(1, { lat: 0, lon: 0 }), buildPin(2, { lat: 0, lon: 10 })];
 
-        expect([3.5, 3.6].map((zoom) => clusterPins(pins, zoom).length)).toEqual([1, 2]);
+        expect([3.7, 3.8].map((zoom) => clusterPins(pins, zoom).length)).toEqual([1, 2]);
     });
 
     test('keeps pins on one spot in one cluster at the highest zoom', () => {
         expect(clusterPins([buildPin(1), buildPin(2)], 22)).toHaveLength(1);
+    });
+
+    test('keeps the newest pins of any two clusters a marker apart', () => {
+        const degrees = fc.double({ min: 0, max: 40, noNaN: true });
+        const positionLists = fc.array(fc.record({ lat: degrees, lon: degrees }), {
+            minLength: 20,
+        });
+        const property = fc.property(positionLists, (positions) => {
+            const pins = positions.map((position, index) => buildPin(index, position));
+
+            const markerPins = clusterPins(pins, 3).map(([newestPin]) => newestPin);
+
+            const distances = markerPins
+                .flatMap((pin, index) =>
+                    markerPins.slice(0, index).map((other) => getScreenOffset(pin, other, 3)),
+                )
+                .map(({ x, y }) => Math.hypot(x, y));
+            expect(Math.min(...distances)).toBeGreaterThan(95);
+        });
+        fc.assert(property, { seed: 1 });
     });
 
     test('puts every pin in exactly one cluster', () => {
@@ -30,7 +51,7 @@ describe('clusterPins', () => {
         const property = fc.property(fc.array(coordinates), zooms, (positions, zoom) => {
             const pins = positions.map((position, index) => buildPin(index, position));
 
-            const clusteredPins = clusterPins(pins, zoom).flatMap((cluster) => cluster.pins);
+            const clusteredPins = clusterPins(pins, zoom).flat();
 
             expect(clusteredPins.map((pin) => pin.postId).sort()).toEqual(
                 pins.map((pin) => pin.postId),
