@@ -21,7 +21,7 @@ export interface PostListQuery {
     /** Requests the first page. The others are requested again as the reader nears them. */
     refetch(): Promise<unknown>;
     hasNextPage: boolean;
-    /** The failure of a later page. */
+    /** The failure that keeps the next page from loading. */
     pageError: Error | null;
     retryPage(): void;
     /** Drives paging. */
@@ -39,7 +39,7 @@ export function usePostListQuery(scope: PostListScope): PostListQuery {
     const [visibleRange, setVisibleRange] = useState<IndexRange>({ firstIndex: 0, lastIndex: 0 });
     const queryKey = getPostListQueryKey(scope);
 
-    const { data, error, refetch } = useQuery({
+    const listQuery = useQuery({
         ...PERSISTED_QUERY_OPTIONS,
         queryKey,
         queryFn: ({ signal }) => fetchPostPage({ api, queryClient, scope, cursor: null, signal }),
@@ -51,6 +51,7 @@ export function usePostListQuery(scope: PostListScope): PostListQuery {
         initialDataUpdatedAt: 0,
     });
 
+    const { data, error, refetch } = listQuery;
     const cursor = findStaleCursor(data?.pages ?? [], visibleRange);
     const pageQuery = useQuery({
         ...EPHEMERAL_QUERY_OPTIONS,
@@ -64,6 +65,9 @@ export function usePostListQuery(scope: PostListScope): PostListQuery {
         },
     });
 
+    // A list that was truncated for storage has no next cursor until its first page is refetched.
+    const blockingQuery = cursor === null ? listQuery : pageQuery;
+
     const onViewableItemsChanged = useCallback(({ viewableItems }: ViewabilityChange) => {
         const indexes = viewableItems.flatMap(({ index }) => index ?? []);
         if (indexes.length === 0) return;
@@ -75,8 +79,8 @@ export function usePostListQuery(scope: PostListScope): PostListQuery {
         error,
         refetch,
         hasNextPage: data?.pages.at(-1)?.isLast === false,
-        pageError: pageQuery.error,
-        retryPage: () => void pageQuery.refetch(),
+        pageError: blockingQuery.error,
+        retryPage: () => void blockingQuery.refetch(),
         setVisibleRange,
         onViewableItemsChanged,
     };

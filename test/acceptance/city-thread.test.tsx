@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createFakeDevice } from '../fakes/device/fakeDevice';
 import { FAKE_CITIES } from '../fakes/geocoder';
 import { selectOption } from '../support/cameraSteps';
@@ -55,6 +56,18 @@ test('a thread without posts says so', async () => {
     expect(await screen.findByText('No posts from friends here yet.')).toBeOnTheScreen();
 });
 
+test('a double tap likes a post', async () => {
+    const { author, friend } = await createFriends(testApi);
+    await createPostAt(author, FAKE_CITIES.lisbon);
+    await renderApp({ member: friend, url: LISBON_URL });
+    const photo = await screen.findByRole('button', { name: 'Photo by Ana' });
+
+    fireEvent.press(photo);
+    fireEvent.press(photo);
+
+    expect(await screen.findByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
+});
+
 test('pulling to refresh shows a new post', async () => {
     const { author, friend } = await createFriends(testApi);
     await createPostAt(author, FAKE_CITIES.lisbon, { caption: 'Day 1' });
@@ -62,7 +75,7 @@ test('pulling to refresh shows a new post', async () => {
     await expectCaptions(['Day 1']);
     await createPostAt(author, FAKE_CITIES.lisbon, { caption: 'Day 2' });
 
-    fireEvent(screen.getByRole('heading', { name: 'Lisbon' }), 'refresh');
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
     expect(await screen.findByText('Day 2')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { createFriends, createMember, createPost, uploadVideo } from '../support
 import {
     createDeviceWithFeed,
     mockFullScreenCards,
+    readPersistedCache,
     reopenApp,
     scrollToCard,
     scrollToPost,
@@ -22,9 +23,9 @@ async function renderLongFeed(postCount: number) {
     const { device, requestedCursors } = createDeviceWithFeed(() =>
         buildPosts(server.postCount, { authorId: member.id }),
     );
-    await renderApp({ member, device });
+    const app = await renderApp({ member, device });
     await screen.findByText(`Post ${postCount}`);
-    return { server, requestedCursors };
+    return { ...app, server, requestedCursors };
 }
 
 function expectScrollToTop() {
@@ -76,6 +77,20 @@ test('a failed next page offers Retry on the card after the last post', async ()
     await pressButton('Retry');
 
     expect(await screen.findByText('Post 0')).toBeOnTheScreen();
+});
+
+test('offline, the card after the last cached post offers Retry', async () => {
+    const { device, relaunch } = await renderLongFeed(100);
+    for (const index of [15, 35]) await scrollToPost(index, `Post ${100 - index}`);
+    await waitFor(async () => expect(await readPersistedCache()).toContain('"Post 41"'));
+    device.fetch = device.network.fetch;
+    device.network.setOnline(false);
+    await relaunch();
+    await scrollToPost(59, 'Post 41');
+
+    await scrollToCard(60);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('shows the end card after the last post', async () => {
