@@ -151,7 +151,7 @@ describe('comments', () => {
 
         await typeComment('a'.repeat(501));
 
-        expect(screen.getByText('Use 500 characters or fewer.')).toBeOnTheScreen();
+        expect(screen.getByText('Use 500 characters or fewer. This has 501.')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Send comment' })).toBeDisabled();
     });
 

@@ -25,7 +25,7 @@ test('posts', async ({ openApp, members }) => {
 test('loading and failure', async ({ openApp, members }) => {
     const phone = await openApp({
         member: members.elena,
-        path: buildCityPath(),
+        path: buildCityPath('Reykjavík|IS'),
         beforeLaunch: ({ network }) => network.holdRequests('GET /city/*'),
     });
     await expect(phone.page.getByText('Last 90 days')).toBeVisible();

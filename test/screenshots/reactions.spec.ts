@@ -21,7 +21,7 @@ test('comments', async ({ openApp, members }) => {
     await page.getByRole('textbox').fill('How long did you stay?');
     await network.setOnline(false);
     await phone.pressButton('Send comment');
-    await expect(page.getByText("Your comment wasn't sent.")).toBeVisible();
+    await expect(page.getByText("This wasn't sent.")).toBeVisible();
     await saveScreenshots(phone, 'comment-failed');
 });
 

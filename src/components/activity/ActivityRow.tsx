@@ -8,6 +8,7 @@ import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { formatRelativeTime } from '@/lib/format';
 import { buildFriendHref, buildPostHref } from '@/lib/routes';
 
@@ -25,6 +26,7 @@ function buildItemHref({ type, postId, user }: ActivityItem): Href {
 export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
     const { user, text, thumbnailKey, isUnread } = item;
     const { tw } = useTheme();
+    const isCompact = useIsCompactWidth();
     const background = isUnread ? 'primary-fill' : 'canvas';
     const { icon, action } = PRESENTATIONS[item.type];
     const time = formatRelativeTime(item.createdAt);
@@ -42,10 +44,10 @@ export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
                 </View>
             </View>
             <View style={tw`flex-1`}>
+                <Text variant="caption" weight="semibold" numberOfLines={1}>
+                    {user.displayName}
+                </Text>
                 <Text variant="caption">
-                    <Text variant="caption" weight="semibold">
-                        {user.displayName}
-                    </Text>{' '}
                     {action}
                     <Text variant="caption" color="label-secondary">{` ·\u00a0${time}`}</Text>
                 </Text>
@@ -55,9 +57,7 @@ export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
                     </Text>
                 )}
             </View>
-            {thumbnailKey === null ? (
-                <Icon name="chevron-forward" size={18} color="label-tertiary" />
-            ) : (
+            {thumbnailKey !== null && !isCompact && (
                 <MediaImage
                     mediaKey={thumbnailKey}
                     size="thumbnail"

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { BRAND_GRADIENT, COVER_SCRIM } from '@/constants/colors';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { selectCoverItem } from '@/lib/cityThread';
 import { getImageKey } from '@/lib/postMedia';
@@ -42,7 +43,7 @@ export function CityCover({ cityName, posts, minHeight }: CityCoverProps): React
             <Text role="heading" variant="largeTitle" color="white">
                 {cityName}
             </Text>
-            <Text color="white">
+            <Text color="white" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {countryName ? `${countryName} · last` : 'Last'} {RECENT_POST_DAYS} days
             </Text>
         </View>

@@ -8,6 +8,7 @@ import { ShowOnMapButton } from '@/components/post/ShowOnMapButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useOpenMember } from '@/hooks/useOpenMember';
 import { getCarouselSize } from '@/lib/cityThread';
@@ -32,7 +33,10 @@ export const CityPostCard = memo(function CityPostCard({ post }: { post: Post })
                     style={tw`min-h-11 flex-1 flex-row items-center gap-3`}>
                     <Avatar user={author} size={40} />
                     <View style={tw`flex-1`}>
-                        <Text weight="semibold" numberOfLines={1}>
+                        <Text
+                            weight="semibold"
+                            maxFontScale={MAX_CONTROL_FONT_SCALE}
+                            numberOfLines={1}>
                             {author.displayName}
                         </Text>
                         <View style={tw`flex-row`}>
@@ -40,10 +44,15 @@ export const CityPostCard = memo(function CityPostCard({ post }: { post: Post })
                                 variant="metadata"
                                 color="label-secondary"
                                 numberOfLines={1}
+                                maxFontScale={MAX_CONTROL_FONT_SCALE}
                                 style={tw`shrink`}>
                                 {place?.name}
                             </Text>
-                            <Text variant="metadata" color="label-secondary" style={tw`shrink-0`}>
+                            <Text
+                                variant="metadata"
+                                color="label-secondary"
+                                maxFontScale={MAX_CONTROL_FONT_SCALE}
+                                style={tw`shrink-0`}>
                                 {` · ${age}`}
                             </Text>
                         </View>

@@ -71,7 +71,7 @@ export function CityThreadScreen({ cityKey }: { cityKey: string }): ReactElement
                             <EmptyState
                                 isInline
                                 title="No posts from friends here yet."
-                                message={`Been to ${cityName}? Be the first to share it.`}
+                                message="Yours can be the first."
                                 action={NEW_POST_ACTION}
                             />
                         ) : (

@@ -11,26 +11,25 @@ import { ActivityIndicator, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useCreateCommentMutation } from '@/api/comments';
-import { CharacterCounter } from '@/components/ui/CharacterCounter';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
-import { useServices } from '@/contexts/ServicesContext';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
+import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useUserId } from '@/hooks/useUserId';
 import { describeCommentAudience } from '@/lib/postText';
 
-const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH - 100;
 const KEYBOARD_GAP = 8;
 
 function describeTextError(text: string): string | undefined {
     if (text === '' || commentTextSchema.safeParse(text).success) return undefined;
-    return countGraphemes(text) > MAX_COMMENT_LENGTH
-        ? `Use ${MAX_COMMENT_LENGTH} characters or fewer.`
+    const characterCount = countGraphemes(text);
+    return characterCount > MAX_COMMENT_LENGTH
+        ? `Use ${MAX_COMMENT_LENGTH} characters or fewer. This has ${characterCount}.`
         : "This comment has a hidden character that can't be sent.";
 }
 
@@ -46,7 +45,7 @@ export function CommentForm({ post, onSent }: { post: Post; onSent(): void }): R
     const text = normalizeMultilineText(draft?.text ?? '');
     const textError = describeTextError(text);
     const hasFailed = creation.isError && creation.variables.id === draft?.id;
-    const errorMessage = hasFailed ? "Your comment wasn't sent. Send it again." : textError;
+    const errorMessage = hasFailed ? "This wasn't sent. Try again." : textError;
 
     return (
         <View
@@ -54,25 +53,27 @@ export function CommentForm({ post, onSent }: { post: Post; onSent(): void }): R
                 tw`hairline-t gap-2 border-separator px-5 pt-2.5`,
                 { paddingBottom: isKeyboardVisible ? KEYBOARD_GAP : bottomPadding },
             ]}>
-            <View style={tw`flex-row items-center gap-1.5`}>
-                <Icon name="lock-closed" size={12} color="label-secondary" />
-                <Text
-                    variant="metadata"
-                    color="label-secondary"
-                    maxFontScale={MAX_CONTROL_FONT_SCALE}
-                    style={tw`flex-1`}>
-                    {describeCommentAudience(post, userId)}
-                </Text>
-                {text.length >= COUNTER_THRESHOLD && (
-                    <CharacterCounter text={text} maxLength={MAX_COMMENT_LENGTH} />
-                )}
-            </View>
+            {/* One line for both, so that the form fits above the keyboard of a small phone. */}
+            {errorMessage === undefined ? (
+                <View style={tw`flex-row items-center gap-1.5`}>
+                    <Icon name="lock-closed" size={12} color="label-secondary" />
+                    <Text
+                        variant="metadata"
+                        color="label-secondary"
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
+                        style={tw`flex-1`}>
+                        {describeCommentAudience(post, userId)}
+                    </Text>
+                </View>
+            ) : (
+                <FieldError message={errorMessage} maxFontScale={MAX_CONTROL_FONT_SCALE} />
+            )}
             <View style={tw`flex-row items-end gap-2`}>
                 <TextInput
                     isInSheet
                     multiline
                     aria-label="Comment"
-                    placeholder="Add a comment"
+                    placeholder="Comment…"
                     placeholderTextColor={colors['label-secondary']}
                     value={draft?.text ?? ''}
                     onChangeText={(value) =>
@@ -98,7 +99,6 @@ export function CommentForm({ post, onSent }: { post: Post; onSent(): void }): R
                     />
                 )}
             </View>
-            {errorMessage !== undefined && <FieldError message={errorMessage} />}
         </View>
     );
 }

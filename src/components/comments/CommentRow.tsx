@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatRelativeTime } from '@/lib/format';
@@ -42,10 +43,18 @@ export function CommentRow({ comment, canDelete, onOpenAuthor }: CommentRowProps
             </Touchable>
             <View accessible style={tw`flex-1`}>
                 <View style={tw`flex-row items-baseline gap-1.5`}>
-                    <Text variant="metadata" weight="bold" numberOfLines={1} style={tw`shrink`}>
+                    <Text
+                        variant="metadata"
+                        weight="bold"
+                        numberOfLines={1}
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
+                        style={tw`shrink`}>
                         {author.displayName}
                     </Text>
-                    <Text variant="metadata" color="label-secondary">
+                    <Text
+                        variant="metadata"
+                        color="label-secondary"
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}>
                         {formatRelativeTime(createdAt)}
                     </Text>
                 </View>

@@ -4,8 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
-
-const COLLAPSED_LINE_COUNT = 2;
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 interface FeedCaptionProps {
     caption: string;
@@ -20,9 +19,10 @@ export function FeedCaption(props: FeedCaptionProps): ReactElement {
     const { caption, isExpanded, onToggle } = props;
     const { tw, fontScale } = useTheme();
     const [isLong, setIsLong] = useState(false);
+    const collapsedLineCount = useIsCompactWidth() ? 1 : 2;
     const lineHeight = TEXT_VARIANTS.caption.lineHeight * fontScale;
     // "Show more" takes a line too, so a caption with one more line is shown whole.
-    const collapsedHeight = (COLLAPSED_LINE_COUNT + 1.25) * lineHeight;
+    const collapsedHeight = (collapsedLineCount + 1.25) * lineHeight;
 
     return (
         <>
@@ -38,7 +38,7 @@ export function FeedCaption(props: FeedCaptionProps): ReactElement {
                 <Pressable accessible={false} disabled={!isLong} onPress={onToggle}>
                     <Text
                         variant="caption"
-                        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
+                        numberOfLines={isLong && !isExpanded ? collapsedLineCount : undefined}>
                         {caption}
                     </Text>
                 </Pressable>

@@ -4,6 +4,7 @@ import { PixelRatio, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fitSize } from '@/lib/cropGeometry';
 import type { Size } from '@/lib/mediaEdits';
@@ -46,9 +47,14 @@ export function FittedImage({ item, bounds, overlaySize }: FittedImageProps): Re
             )}
             {hasFailed && item.type === 'photo' && (
                 <View
-                    style={tw`absolute flex-row items-center gap-1.5 rounded-full bg-scrim px-3 py-1.5`}>
-                    <Icon name="cloud-offline-outline" size={16} color="white" />
-                    <Text variant="metadata" weight="semibold" color="white">
+                    style={tw`absolute bottom-1/2 max-w-40 items-center gap-1 rounded-2xl bg-scrim px-4 py-2.5`}>
+                    <Icon name="cloud-offline-outline" size={22} color="white" />
+                    <Text
+                        variant="metadata"
+                        weight="semibold"
+                        color="white"
+                        isCentered
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}>
                         Waiting for a connection
                     </Text>
                 </View>

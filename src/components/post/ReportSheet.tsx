@@ -12,7 +12,7 @@ import { getFirstName } from '@/lib/names';
 
 const REASONS: { value: ReportReason; title: string; subtitle: string }[] = [
     { value: 'spam', title: 'Spam', subtitle: 'Advertising, scams or repeated posts' },
-    { value: 'abuse', title: 'Abuse', subtitle: 'Harassment, threats or harmful content' },
+    { value: 'abuse', title: 'Abuse', subtitle: 'Harassment, threats or harm' },
     { value: 'other', title: 'Something else', subtitle: "It doesn't belong on Pinfolk" },
 ];
 
@@ -59,7 +59,7 @@ export function ReportSheet({ post, onClose }: ReportSheetProps): ReactElement {
 
     return (
         <Sheet
-            title="Why are you reporting this post?"
+            title="Report this post"
             onClose={onClose}
             footer={
                 <>

@@ -30,7 +30,7 @@ export function DetailHeader({ post }: { post: Post }): ReactElement {
             />
             <Touchable
                 onPress={() => openMember(author.id)}
-                style={tw`min-h-14 flex-1 flex-row items-center gap-2.5`}>
+                style={tw`min-h-14 flex-1 flex-row items-center gap-2.5 py-1.5`}>
                 <Avatar user={author} size={38} />
                 <View style={tw`flex-1`}>
                     <Text weight="semibold" numberOfLines={1} maxFontScale={MAX_CONTROL_FONT_SCALE}>

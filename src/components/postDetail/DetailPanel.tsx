@@ -11,9 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { AudienceRow } from './AudienceRow';
-
-const MAX_TEXT_HEIGHT_RATIO = 0.23;
 
 interface DetailPanelProps {
     post: Post;
@@ -24,6 +23,7 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
+    const maxTextHeight = height * (useIsCompactWidth() ? 0.34 : 0.23);
     const openSheet = useOpenPostSheet(post.id);
 
     useEffect(() => {
@@ -35,7 +35,7 @@ export function DetailPanel({ post, areCommentsInitiallyOpen }: DetailPanelProps
             <ScrollView
                 alwaysBounceVertical={false}
                 indicatorStyle="white"
-                style={{ maxHeight: height * MAX_TEXT_HEIGHT_RATIO }}
+                style={{ maxHeight: maxTextHeight }}
                 contentContainerStyle={tw`px-5 py-1.5`}>
                 <PlaceChip post={post} maxLineCount={4} />
                 {post.caption !== '' && (

@@ -5,9 +5,14 @@ import { useAnnouncement } from './useAnnouncement';
 interface FieldErrorProps {
     message: string;
     isOnBrand?: boolean;
+    maxFontScale?: number;
 }
 
-export function FieldError({ message, isOnBrand = false }: FieldErrorProps): ReactElement {
+export function FieldError({
+    message,
+    isOnBrand = false,
+    maxFontScale,
+}: FieldErrorProps): ReactElement {
     useAnnouncement(message);
 
     return (
@@ -15,7 +20,8 @@ export function FieldError({ message, isOnBrand = false }: FieldErrorProps): Rea
             role="alert"
             variant="caption"
             color={isOnBrand ? 'on-brand-destructive' : 'destructive'}
-            isCentered={isOnBrand}>
+            isCentered={isOnBrand}
+            maxFontScale={maxFontScale}>
             {message}
         </Text>
     );

@@ -60,7 +60,7 @@ export function ToastHost(): ReactElement | null {
                         variant="plain"
                         size="small"
                         maxFontScale={MAX_CONTROL_FONT_SCALE}
-                        style={tw`-mr-2.5`}
+                        style={tw`-mr-2.5 max-w-34`}
                         onPress={() => {
                             dismissToast();
                             action.onPress();
