@@ -19,6 +19,10 @@ test('starts a new code with a digit that is typed after a wrong code', () => {
     expect(extractSignInCode('1111114', '111111')).toBe('4');
 });
 
+test('starts a new code with a digit that is typed before a wrong code', () => {
+    expect(extractSignInCode('4111111', '111111')).toBe('4');
+});
+
 test('deletes the last digit of a wrong code', () => {
     expect(extractSignInCode('48190', '481902')).toBe('48190');
 });

@@ -9,7 +9,7 @@ import { extractSignInCode } from '@/lib/signInCode';
 
 /**
  * iOS ignores touches below an opacity of 0.01, and `caretHidden` removes Android's Paste menu.
- * The text is tiny so that a tap on any box leaves the caret after the last digit.
+ * The text is tiny so that a tap cannot put the caret between two digits.
  */
 const HIDDEN_INPUT_STYLE = { opacity: 0.02, fontSize: 1 };
 
