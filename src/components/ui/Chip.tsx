@@ -14,6 +14,9 @@ interface ChipProps {
     icon?: IconName;
     /** For a chip that lies on the map. */
     isElevated?: boolean;
+    /** A smaller label, for a row of chips that must fit a narrow screen. */
+    isDense?: boolean;
+    maxFontScale?: number;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -37,10 +40,10 @@ export function Chip(props: ChipProps): ReactElement {
             ]}>
             {icon && <Icon name={icon} size={16} color={color} isScalable />}
             <Text
-                variant="caption"
+                variant={props.isDense ? 'metadata' : 'caption'}
                 weight="semibold"
                 color={color}
-                maxFontScale={isElevated ? MAX_CONTROL_FONT_SCALE : undefined}
+                maxFontScale={isElevated ? MAX_CONTROL_FONT_SCALE : props.maxFontScale}
                 style={tw`shrink`}>
                 {label}
             </Text>
