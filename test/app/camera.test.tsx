@@ -108,6 +108,19 @@ describe('recording', () => {
         await waitFor(() => expect(countTrayItems()).toBe(1));
     });
 
+    test('keeps a clip that cannot be decoded until the app returns', async () => {
+        const { device } = await openCamera();
+        device.video.readMetadata.mockRejectedValueOnce(new Error('operation interrupted'));
+        await selectOption('Video');
+        await pressButton('Start recording');
+        setAppState('background');
+        await waitFor(() => expect(device.video.readMetadata).toHaveBeenCalledTimes(1));
+
+        setAppState('active');
+
+        await waitFor(() => expect(countTrayItems()).toBe(1));
+    });
+
     test('holds the camera in the background only until the clip is returned', async () => {
         const { device } = await openCamera();
         const { uri } = await createLocalVideo();

@@ -9,6 +9,7 @@ import { useTrayItems } from '@/hooks/useDrafts';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useShowToast } from '@/hooks/useShowToast';
 import { ITEM_LIMIT_MESSAGE } from '@/services/drafts/composer';
+import { readRecordingMetadata } from '@/services/recordingMetadata';
 
 const FAILURE_MESSAGES = {
     photo: "Couldn't take the photo. Please try again.",
@@ -48,7 +49,7 @@ export function useCapture(cameraRef: RefObject<CameraHandle | null>, mode: Came
         setStatus('recording');
         const uri = await camera.recordVideo({ maxDurationMs: MAX_TRIM_LENGTH_MS });
         setStatus('importing');
-        return device.video.readMetadata(uri);
+        return readRecordingMetadata(device.video, uri);
     }
 
     async function pressShutter(): Promise<void> {
