@@ -26,7 +26,9 @@ function getFailureCount(state: DraftState): number {
     return 'failureCount' in state ? state.failureCount : 0;
 }
 
-export function isBlockingQueue(state: DraftState): boolean {
+/** True if later drafts must wait for this one. */
+export function hasQueuePosition(state: DraftState): boolean {
+    if (state.status === 'queued') return true;
     return state.status === 'backoff' && state.failureCount <= MAX_BLOCKING_FAILURE_COUNT;
 }
 

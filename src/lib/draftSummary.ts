@@ -1,21 +1,15 @@
 import type { Draft } from './draft';
-import type { DraftState } from './draftState';
+import { hasQueuePosition, type DraftState } from './draftState';
 
-/** The order in which drafts compete for the Feed's banner. */
-const STATUSES_BY_PRIORITY: DraftState['status'][] = [
-    'uploading',
-    'queued',
-    'rejected',
-    'backoff',
-    'offline',
-    'composing',
-    'paused',
-];
-
+/** For the Feed's banner: the draft that the queue is working on, or else the most urgent one. */
 export function findFeaturedDraft(drafts: Draft[]): Draft | undefined {
-    return STATUSES_BY_PRIORITY.flatMap((status) =>
-        drafts.filter(({ state }) => state.status === status),
-    )[0];
+    return (
+        drafts.find(({ state }) => state.status === 'uploading') ??
+        drafts.find(({ state }) => hasQueuePosition(state)) ??
+        drafts.find(({ state }) => state.status === 'rejected') ??
+        drafts.find(canRetryDraft) ??
+        drafts[0]
+    );
 }
 
 export function canRetryDraft({ state }: Draft): boolean {

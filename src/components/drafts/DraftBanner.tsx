@@ -47,6 +47,7 @@ export function DraftBanner(): ReactElement | null {
                 <Button
                     label="Retry"
                     size="small"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     style={tw`mr-3`}
                     onPress={draftManager.retryDrafts}
                 />

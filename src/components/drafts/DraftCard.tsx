@@ -38,7 +38,7 @@ export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }): R
                         numberOfLines={2}>
                         {draft.caption.trim() || 'No caption'}
                     </Text>
-                    <Text variant="metadata" color="label-secondary" numberOfLines={2}>
+                    <Text variant="metadata" color="label-secondary" numberOfLines={4}>
                         {details.filter(Boolean).join(' · ')}
                     </Text>
                 </View>

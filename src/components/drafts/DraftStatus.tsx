@@ -8,7 +8,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { DraftState } from '@/lib/draftState';
 import { describeDraftState } from '@/lib/draftSummary';
 
-function UploadProgress(): ReactElement {
+function UploadProgress({ maxFontScale }: { maxFontScale?: number }): ReactElement {
     const { tw } = useTheme();
     const percent = useStore(useServices().uploadQueue.progressStore, (state) => state.percent);
     return (
@@ -16,7 +16,11 @@ function UploadProgress(): ReactElement {
             <View style={tw`flex-1`}>
                 <ProgressBar percent={percent} accessibilityLabel="Upload progress" />
             </View>
-            <Text variant="metadata" color="label-secondary" style={tw`min-w-10 text-right`}>
+            <Text
+                variant="metadata"
+                color="label-secondary"
+                maxFontScale={maxFontScale}
+                style={tw`min-w-10 text-right tabular-nums`}>
                 {percent}%
             </Text>
         </View>
@@ -37,7 +41,7 @@ export function DraftStatus({ state, ...textProps }: DraftStatusProps): ReactEle
                 {title}
             </Text>
             {state.status === 'uploading' ? (
-                <UploadProgress />
+                <UploadProgress {...textProps} />
             ) : (
                 <Text variant="metadata" color="label-secondary" {...textProps}>
                     {detail}

@@ -31,7 +31,7 @@ export function useDraftActions(draftId: string, onDiscarded?: () => void): Draf
         ...errorOptions,
         mutationFn: () => draftManager.openDraft(draftId),
         onSuccess: ({ isPublished }) =>
-            router.push(
+            router.navigate(
                 isPublished
                     ? buildEditPostHref(draftId)
                     : { pathname: '/composer', params: { draftId } },

@@ -9,7 +9,7 @@ function describeTransientError(error: unknown): string {
     if (error instanceof ItemExportError) {
         return `Couldn't prepare item ${error.itemIndex + 1}. Free up some space, or remove it.`;
     }
-    return describeError(error);
+    return 'Pinfolk is having trouble right now.';
 }
 
 /** Items upload in order, so the refused one is the first that the server has not stored. */

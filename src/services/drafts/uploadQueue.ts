@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { Draft } from '@/lib/draft';
-import { isBlockingQueue, type DraftEvent } from '@/lib/draftState';
+import { hasQueuePosition, type DraftEvent } from '@/lib/draftState';
 import { hasErrorCode } from '@/lib/errors';
 import { subscribeToReconnect, type ConnectivityStore } from '@/stores/connectivityStore';
 import { dispatchDraftEvent, findDraft } from '@/stores/draftStore';
@@ -97,9 +97,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
         const drafts = draftStore.getState().drafts.filter(({ ownerId }) => ownerId === userId);
         scheduleBackoffTimer(drafts);
 
-        const draft = drafts.find(
-            ({ state }) => state.status === 'queued' || isBlockingQueue(state),
-        );
+        const draft = drafts.find(({ state }) => hasQueuePosition(state));
         if (attempt || draft?.state.status !== 'queued') return;
         const controller = new AbortController();
         // The auto-lock suspends the app, which would end every upload that takes longer.
