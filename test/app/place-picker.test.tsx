@@ -11,7 +11,7 @@ const EIFFEL_TOWER = { lat: 48.8584, lon: 2.2945 };
 
 async function openPicker() {
     fireEvent.press(await screen.findByRole('radio', { name: 'Choose place' }));
-    return screen.findByLabelText('Search cities and towns');
+    return screen.findByLabelText('Search cities');
 }
 
 async function selectParis() {
@@ -162,9 +162,9 @@ describe('current location', () => {
 
         await act(() => jest.advanceTimersByTimeAsync(10_000));
         jest.useRealTimers();
-        await pressButton('Search');
+        await pressButton(/Search for the place$/);
 
-        expect(await screen.findByLabelText('Search cities and towns')).toBeOnTheScreen();
+        expect(await screen.findByLabelText('Search cities')).toBeOnTheScreen();
     });
 
     test('is discarded if it arrives after "None" was chosen', async () => {

@@ -58,7 +58,7 @@ test('two members become friends by QR, and one sees the photo of the other in t
     await test.step('Ana shares a photo with a place', async () => {
         await composePost(ana, [getDemoMediaPath('sushi.jpg')], CAPTION);
         await selectOption(ana, 'Choose place');
-        await ana.page.getByLabel('Search cities and towns').fill('kyoto');
+        await ana.page.getByLabel('Search cities').fill('kyoto');
         await ana.page
             .getByRole('button', { name: /^Kyoto, .*Japan$/ })
             .first()

@@ -17,7 +17,8 @@ test('photo mode', async ({ openApp, members }) => {
 
     await phone.pressButton('Switch to front camera');
     await phone.pressButton('Take photo');
-    await expect(phone.page.getByText('4 of 4')).toBeVisible();
+    await expect(phone.page.getByRole('button', { name: 'Edit photo 4' })).toBeVisible();
+    await expect(phone.page.getByRole('button', { name: 'Next' })).toBeEnabled();
     await phone.pressButton('Take photo');
     await expect(phone.page.getByText('Up to 4 items per post.')).toBeVisible();
     await saveScreenshots(phone, 'fifth-item');

@@ -90,7 +90,7 @@ test('groups unavailable', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'audience-error');
 
     await phone.network.holdRequests('GET /groups');
-    await phone.pressButton('Retry');
+    await phone.pressButton(/Tap to retry$/);
     await saveScreenshots(phone, 'audience-loading');
 });
 
@@ -101,6 +101,8 @@ test('edit post', async ({ openApp, members }) => {
         member: members.elena,
         path: `/post/${id}/edit`,
         async beforeLaunch({ network }) {
+            // The Feed's copy of the post would end the loading state.
+            await network.holdRequests('GET /feed');
             releaseRequest = await network.holdRequests('GET /posts/*');
         },
     });

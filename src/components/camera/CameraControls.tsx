@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAddFromGallery } from '@/hooks/useAddFromGallery';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
@@ -70,6 +71,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
                         <Button
                             label="Next"
                             size="medium"
+                            maxFontScale={MAX_CONTROL_FONT_SCALE}
                             isDisabled={isBusy}
                             onPress={() => router.navigate('/composer')}
                             style={tw`min-w-21 px-3`}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PermissionState } from '@/hooks/usePermission';
 
@@ -15,6 +16,9 @@ export function CameraPermissionState(props: CameraPermissionStateProps): ReactE
     const { permission, explanation } = props;
     const { device } = useServices();
     const isDenied = permission.status === 'denied';
+    const action = isDenied
+        ? { label: 'Open Settings', onPress: device.openSystemSettings }
+        : { label: 'Continue', onPress: permission.request };
 
     return (
         <EmptyState
@@ -22,11 +26,7 @@ export function CameraPermissionState(props: CameraPermissionStateProps): ReactE
             title={isDenied ? 'Camera access is off' : 'Use your camera'}
             message={explanation}
             hasIllustration={props.hasIllustration}
-            action={
-                isDenied
-                    ? { label: 'Open Settings', onPress: device.openSystemSettings }
-                    : { label: 'Continue', onPress: permission.request }
-            }
+            action={{ ...action, maxFontScale: MAX_CONTROL_FONT_SCALE }}
         />
     );
 }

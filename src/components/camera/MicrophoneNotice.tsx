@@ -13,9 +13,10 @@ export function MicrophoneNotice({ isRecording }: { isRecording: boolean }): Rea
 
     return (
         <Touchable
+            aria-label={isRecording ? undefined : 'No sound. Turn on the microphone in Settings'}
             disabled={isRecording}
             onPress={() => device.openSystemSettings()}
-            style={tw`ml-auto min-h-11 shrink flex-row flex-wrap content-center items-center gap-x-2 rounded-3xl bg-scrim px-3.5 py-1.5`}>
+            style={tw`ml-auto min-h-11 shrink flex-row items-center gap-2 rounded-3xl bg-scrim px-3.5 py-1.5`}>
             <Icon name="mic-off-outline" size={18} />
             <Text variant="metadata" maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {isRecording ? 'Recording without sound' : 'No sound'}
@@ -26,7 +27,7 @@ export function MicrophoneNotice({ isRecording }: { isRecording: boolean }): Rea
                     weight="semibold"
                     color="primary-text"
                     maxFontScale={MAX_CONTROL_FONT_SCALE}>
-                    Allow microphone
+                    Turn on
                 </Text>
             )}
         </Touchable>

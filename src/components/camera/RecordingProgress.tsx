@@ -10,6 +10,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatDuration } from '@/lib/format';
 
@@ -46,7 +47,12 @@ export function RecordingProgress(): ReactElement {
         <View style={tw`items-center gap-3 px-5 pb-2`}>
             <View style={tw`flex-row items-center gap-2 rounded-full bg-scrim px-3.5 py-1.5`}>
                 <View style={tw`size-2 rounded-full bg-recording`} />
-                <Text role="timer" variant="caption" weight="semibold" style={tw`tabular-nums`}>
+                <Text
+                    role="timer"
+                    variant="caption"
+                    weight="semibold"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    style={tw`tabular-nums`}>
                     {formatDuration(elapsedSeconds * 1000)} / {formatDuration(MAX_TRIM_LENGTH_MS)}
                 </Text>
             </View>

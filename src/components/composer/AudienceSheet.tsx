@@ -8,6 +8,7 @@ import { SectionNote } from '@/components/ui/SectionNote';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { ALL_FRIENDS, isGroupSelected, toggleGroup, type AudienceSelection } from '@/lib/audience';
 import { formatPeopleCount } from '@/lib/format';
 import { useAudience } from './useAudience';
@@ -26,7 +27,8 @@ function GroupChoices({ value, onChange }: AudienceInputProps): ReactElement {
             <ListRow
                 leading={<IconTile icon="cloud-offline-outline" />}
                 title="Couldn't load your groups"
-                action={<Button label="Retry" variant="secondary" size="small" onPress={refetch} />}
+                subtitle="Tap to retry"
+                onPress={refetch}
             />
         );
     }
@@ -64,7 +66,9 @@ export function AudienceSheet(props: AudienceInputProps & { onClose(): void }): 
         <Sheet
             title="Who can see this?"
             onClose={onClose}
-            footer={<Button label={doneLabel} onPress={onClose} />}>
+            footer={
+                <Button label={doneLabel} maxFontScale={MAX_CONTROL_FONT_SCALE} onPress={onClose} />
+            }>
             <ListRow
                 leading={<IconTile icon="people-outline" />}
                 title={allFriends.title}

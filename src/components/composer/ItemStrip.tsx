@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DraftItem } from '@/lib/draftItem';
@@ -73,7 +74,11 @@ export function ItemStrip({ items, isAdding, onAdd }: ItemStripProps): ReactElem
                 </View>
             </View>
             <View style={tw`mt-1 min-h-9 flex-row items-center pr-1.5`}>
-                <Text variant="metadata" color="label-tertiary" style={tw`flex-1`}>
+                <Text
+                    variant="metadata"
+                    color="label-tertiary"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    style={tw`flex-1`}>
                     {items.length === 0
                         ? 'Add a photo or video to share'
                         : 'Tap an item to edit it'}
@@ -83,6 +88,7 @@ export function ItemStrip({ items, isAdding, onAdd }: ItemStripProps): ReactElem
                         label="Reorder"
                         variant="plain"
                         size="small"
+                        maxFontScale={MAX_CONTROL_FONT_SCALE}
                         onPress={() => setIsReordering(true)}
                     />
                 )}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { LocationField } from '@/components/place/LocationField';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
@@ -24,12 +25,16 @@ interface PostFormProps {
 export function PostForm(props: PostFormProps): ReactElement {
     const { fields, onChange, submitAction, offlineMessage, children } = props;
     const { tw } = useTheme();
+    const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
     const [isLocating, setIsLocating] = useState(false);
     const isIncomplete = isLocating || describeCaptionError(fields.caption) !== undefined;
 
     return (
         <>
-            <FormScrollView keyboardDismissMode="on-drag" contentContainerStyle={tw`pb-4`}>
+            <FormScrollView
+                ref={scrollViewRef}
+                keyboardDismissMode="on-drag"
+                contentContainerStyle={tw`pb-4`}>
                 {children}
                 <CaptionField
                     value={fields.caption}
@@ -39,6 +44,7 @@ export function PostForm(props: PostFormProps): ReactElement {
                     value={fields.place}
                     onChange={(place) => onChange({ place })}
                     onLocatingChange={setIsLocating}
+                    onExpand={(y) => scrollViewRef.current?.scrollTo({ y })}
                 />
                 <AudienceField value={fields} onChange={onChange} />
             </FormScrollView>

@@ -25,8 +25,8 @@ export function ReorderSheet({ items, onClose }: ReorderSheetProps): ReactElemen
                 <ListRow
                     key={item.id}
                     leading={<ItemThumbnail item={item} width={52} height={52} />}
-                    title={`${item.type === 'photo' ? 'Photo' : 'Video'} ${index + 1}`}
-                    subtitle={index === 0 ? 'Cover' : undefined}
+                    title={item.type === 'photo' ? 'Photo' : 'Video'}
+                    subtitle={index === 0 ? 'Cover' : `${index + 1} of ${items.length}`}
                     action={
                         <View style={tw`flex-row gap-2`}>
                             <IconButton

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 interface EditorHeaderProps {
@@ -28,7 +29,15 @@ export function EditorHeader({ title, hasChanges, onSave }: EditorHeaderProps): 
         <Header
             title={title}
             dismissal="close"
-            action={<Button label="Done" variant="plain" size="medium" onPress={saveEdits} />}
+            action={
+                <Button
+                    label="Done"
+                    variant="plain"
+                    size="medium"
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
+                    onPress={saveEdits}
+                />
+            }
         />
     );
 }

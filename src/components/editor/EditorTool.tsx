@@ -27,7 +27,10 @@ export function EditorTool(props: EditorToolProps): ReactElement {
             aria-expanded={isExpanded}
             disabled={isDisabled}
             onPress={() => props.onPress()}
-            style={[tw`max-w-28 flex-1 items-center gap-1 py-1`, isDisabled && tw`opacity-40`]}>
+            style={[
+                tw`max-w-28 min-w-16 grow items-center gap-1 py-1`,
+                isDisabled && tw`opacity-40`,
+            ]}>
             <Icon name={icon} color={color} />
             <Text variant="badge" color={color} isCentered maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {label}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { MediaError } from '@/components/ui/MediaError';
 import { MeasuredView } from '@/components/ui/MeasuredView';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { CROP_RATIOS } from '@/lib/cropGeometry';
@@ -25,6 +26,7 @@ function RatioChips({ editor }: { editor: PhotoEditorState }): ReactElement {
                 <Chip
                     key={label}
                     label={label}
+                    maxFontScale={MAX_CONTROL_FONT_SCALE}
                     isSelected={ratio === editor.edits.ratio}
                     onPress={() => editor.selectRatio(ratio)}
                 />

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatDuration } from '@/lib/format';
@@ -13,9 +13,7 @@ export function TrimSummary({ range }: { range: TrimRange }): ReactElement {
     const lengthText = `${(getTrimLengthMs(range) / 1000).toFixed(1)} s`;
     const rangeText = `${formatDuration(range.startMs)} to ${formatDuration(range.endMs)}`;
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(`${lengthText}, ${rangeText}`);
-    }, [lengthText, rangeText]);
+    useAnnouncement(`${lengthText}, ${rangeText}`);
 
     return (
         <Text

@@ -31,7 +31,7 @@ export function VideoPreview({ videoSize, playback }: VideoPreviewProps): ReactE
                         accessible={false}
                         onPress={isPaused ? playback.play : playback.pause}
                         style={[
-                            tw`items-center justify-center overflow-hidden rounded-2xl bg-fill`,
+                            tw`items-center justify-center overflow-hidden rounded-2xl`,
                             fitSize(videoSize, bounds),
                         ]}>
                         <PlaybackView playback={playback} />

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@pinfolk/contract';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,7 +13,7 @@ interface CurrentLocationRowProps {
 
 /** Renders nothing while the location permission is denied. */
 export function CurrentLocationRow({ onLocate }: CurrentLocationRowProps): ReactElement | null {
-    const { tw, colors } = useTheme();
+    const { tw } = useTheme();
     const { permissionStatus, isLocating, failure, requestLocation } = useCurrentLocation();
     if (permissionStatus === null || permissionStatus === 'denied') return null;
 
@@ -27,8 +27,8 @@ export function CurrentLocationRow({ onLocate }: CurrentLocationRowProps): React
             <ListRow
                 leading={<IconTile icon="navigate" tone="primary" />}
                 title={isLocating ? 'Finding your location…' : 'Use current location'}
-                trailing={isLocating && <ActivityIndicator color={colors.label} />}
-                onPress={isLocating ? undefined : locateMember}
+                isLoading={isLocating}
+                onPress={locateMember}
             />
             {failure && (
                 <View style={tw`px-5`}>

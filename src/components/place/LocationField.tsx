@@ -1,16 +1,14 @@
 import type { PlaceInput } from '@pinfolk/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, Keyboard, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { useRef, type ReactElement } from 'react';
+import { ActivityIndicator, Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { LOCATION_FAILURE_MESSAGES, useCurrentLocation } from '@/hooks/useCurrentLocation';
-import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
-import { useShowToast } from '@/hooks/useShowToast';
+import { useCurrentLocation } from '@/hooks/useCurrentLocation';
+import { LocationFailureRow } from './LocationFailureRow';
+import { LocationOptions } from './LocationOptions';
 import { PlaceRow } from './PlaceRow';
 
 interface LocationFieldProps {
@@ -19,33 +17,25 @@ interface LocationFieldProps {
     onChange(place: PlaceInput | null): void;
     /** `value` is outdated while the current location is being read, so the form should wait. */
     onLocatingChange(isLocating: boolean): void;
+    /** A row was added, which a short screen must scroll to. `y` is the field's top edge. */
+    onExpand(y: number): void;
 }
 
 export function LocationField(props: LocationFieldProps): ReactElement {
-    const { value, onChange, onLocatingChange } = props;
+    const { value, onChange, onLocatingChange, onExpand } = props;
     const { tw, colors } = useTheme();
-    const { device, placePickerStore } = useServices();
+    const { placePickerStore } = useServices();
     const { isLocating, failure, requestLocation, cancelRequest } = useCurrentLocation();
-    const isCompactHeight = useIsCompactHeight();
-    const showToast = useShowToast();
-    const source = isLocating ? 'current' : value?.source;
-    // Keeps the three chips on one line from a width of 360 pt.
-    const chipStyle = tw`grow justify-center px-2`;
-
-    function announceFailure(message: string): void {
-        // On a short screen, the row that explains the failure can be scrolled out of view.
-        if (isCompactHeight) showToast({ message });
-        else AccessibilityInfo.announceForAccessibility(message);
-    }
+    const heightRef = useRef(Infinity);
 
     async function selectCurrentLocation(): Promise<void> {
         if (isLocating) return;
+        Keyboard.dismiss();
         onLocatingChange(true);
         const result = await requestLocation();
         if (result.status === 'found') {
             onChange({ ...result.coordinates, name: '', source: 'current' });
         }
-        if (result.status === 'failed') announceFailure(LOCATION_FAILURE_MESSAGES[result.failure]);
         onLocatingChange(false);
     }
 
@@ -61,52 +51,29 @@ export function LocationField(props: LocationFieldProps): ReactElement {
         onChange(null);
     }
 
-    const recoveryAction =
-        failure === 'denied'
-            ? { label: 'Settings', onPress: device.openSystemSettings }
-            : { label: 'Search', onPress: () => openPicker(null) };
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        // A screen that is hidden behind the picker can report an empty layout.
+        if (layout.height === 0) return;
+        if (layout.height > heightRef.current) onExpand(layout.y);
+        heightRef.current = layout.height;
+    }
 
     return (
-        <View>
+        <View onLayout={handleLayout}>
             <SectionTitle title="Location" />
-            <View
-                role="radiogroup"
-                aria-label="Location"
-                style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2 px-5 py-1`}>
-                <Chip
-                    label="Current location"
-                    isSelected={source === 'current'}
-                    onPress={selectCurrentLocation}
-                    style={chipStyle}
-                />
-                <Chip
-                    label="Choose place"
-                    isSelected={source === 'search'}
-                    onPress={() => openPicker(null)}
-                    style={chipStyle}
-                />
-                <Chip
-                    label="None"
-                    isSelected={source === undefined}
-                    onPress={clearPlace}
-                    style={chipStyle}
-                />
-            </View>
-
+            <LocationOptions
+                source={isLocating ? 'current' : value?.source}
+                onSelectCurrent={selectCurrentLocation}
+                onSearch={() => openPicker(null)}
+                onClear={clearPlace}
+            />
             {isLocating && (
                 <ListRow
                     leading={<ActivityIndicator color={colors.label} style={tw`size-6`} />}
                     title="Finding your location…"
                 />
             )}
-            {failure && (
-                <ListRow
-                    icon="alert-circle-outline"
-                    title={LOCATION_FAILURE_MESSAGES[failure]}
-                    subtitle="You can choose a place instead."
-                    action={<Button variant="secondary" size="small" {...recoveryAction} />}
-                />
-            )}
+            {failure && <LocationFailureRow failure={failure} onSearch={() => openPicker(null)} />}
             {value && !isLocating && <PlaceRow place={value} onPress={() => openPicker(value)} />}
         </View>
     );

@@ -92,7 +92,7 @@ export function PinMap(props: PinMapProps): ReactElement {
                 </View>
             </View>
             {!isLocked && (
-                <Overlay style={tw`inset-x-3.5 top-2.5 flex-row justify-between`}>
+                <Overlay style={tw`inset-x-3.5 top-1.5 flex-row justify-between`}>
                     <StepButtons
                         isElevated
                         steps={STEP_DIRECTIONS.map(({ icon, name, x, y }) => ({

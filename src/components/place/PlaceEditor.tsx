@@ -52,7 +52,7 @@ export function PlaceEditor({ initialPlace, onSubmit }: PlaceEditorProps): React
                 <View style={tw`px-5 py-3`}>
                     <TextField
                         label="Place name (optional)"
-                        placeholder={cityName || 'A landmark, a trail, a beach'}
+                        placeholder={cityName || 'Name this spot'}
                         autoCapitalize="words"
                         enterKeyHint="done"
                         value={form.customName}

@@ -58,7 +58,7 @@ export function PlaceSearchScreen(): ReactElement {
             <View style={tw`px-5 pt-3 pb-2`}>
                 <SearchField
                     autoFocus
-                    label="Search cities and towns"
+                    label="Search cities"
                     value={inputText}
                     onChangeText={setInputText}
                 />
