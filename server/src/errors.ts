@@ -1,16 +1,18 @@
 import { ERROR_STATUS_BY_CODE, type ErrorCode } from '@pinfolk/contract';
 
-/** An error whose `code` and `message` are sent to the client. */
+/** An error whose `code`, `message` and `headers` are sent to the client. */
 export class ApiError extends Error {
     readonly statusCode: number;
+    readonly headers: Record<string, string>;
 
     constructor(
         readonly code: ErrorCode,
         message: string,
-        options?: ErrorOptions,
+        options: ErrorOptions & { headers?: Record<string, string> } = {},
     ) {
         super(message, options);
         this.statusCode = ERROR_STATUS_BY_CODE[code];
+        this.headers = options.headers ?? {};
     }
 }
 
@@ -22,7 +24,9 @@ export class NotFoundError extends ApiError {
 }
 
 export class RateLimitError extends ApiError {
-    constructor(readonly retryAfterSeconds: number) {
-        super('rate_limited', `rate limit exceeded; retry after ${retryAfterSeconds} s`);
+    constructor(retryAfterSeconds: number) {
+        super('rate_limited', `rate limit exceeded; retry after ${retryAfterSeconds} s`, {
+            headers: { 'retry-after': String(retryAfterSeconds) },
+        });
     }
 }

@@ -191,7 +191,10 @@ describe('a video', async () => {
     });
 
     test('answers 416 to a range past its end', async () => {
-        expect(await getStatus(owner, key, { range: `bytes=${content.length}-` })).toBe(416);
+        const response = await fetchMedia(api, owner, key, { range: `bytes=${content.length}-` });
+
+        expect(response.status).toBe(416);
+        expect(response.headers.get('content-range')).toBe(`bytes */${content.length}`);
     });
 
     test('has no thumbnail size', async () => {

@@ -5,7 +5,7 @@ import type {
     FastifyRequest,
     FastifySchemaValidationError,
 } from 'fastify';
-import { ApiError, RateLimitError } from '../errors';
+import { ApiError } from '../errors';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
@@ -34,11 +34,10 @@ export function handleError(
     request: FastifyRequest,
     reply: FastifyReply,
 ): void {
-    const { statusCode, code, message } = toApiError(error);
+    const { statusCode, code, message, headers } = toApiError(error);
     if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
-    if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
     reply
         .code(statusCode)
-        .header('cache-control', 'no-store')
+        .headers({ ...headers, 'cache-control': 'no-store' })
         .send({ error: { code, message } } satisfies ErrorResponse);
 }

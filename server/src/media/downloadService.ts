@@ -38,6 +38,7 @@ export async function resolveRange(
         throw new ApiError(
             'range_invalid',
             `range: is outside the ${totalByteLength} bytes of the media`,
+            { headers: { 'content-range': `bytes */${totalByteLength}` } },
         );
     }
     if (ranges === RANGE_MALFORMED || ranges.length > 1) return undefined;
