@@ -25,7 +25,22 @@ test('keeps the line breaks of multiline text, as LF', () => {
     expect(multilineSchema.parse(' one\r\n\r\ntwo\n')).toBe('one\n\ntwo');
 });
 
-test.each(['', '   ', '\u200b', '\u3164'])('treats %j as blank', (text) => {
+test.each(['\v', '\f', '\u0085', '\u2028'])('converts the pasted line break %j', (lineBreak) => {
+    expect(multilineSchema.parse(`one${lineBreak}two`)).toBe('one\ntwo');
+});
+
+test('removes the object replacement character', () => {
+    expect(multilineSchema.parse('\ufffc Lisbon')).toBe('Lisbon');
+});
+
+test.each(['\u202aAna\u202c', 'Ana\u202e'])(
+    'removes the bidi controls from the line %j',
+    (text) => {
+        expect(lineSchema.parse(text)).toBe('Ana');
+    },
+);
+
+test.each(['', '   ', '\u200b', '\u3164', '\u2800'])('treats %j as blank', (text) => {
     expect(lineSchema.safeParse(text).error?.issues).toMatchObject([{ message: 'is blank' }]);
 });
 

@@ -6,16 +6,25 @@ export { countGraphemes, splitGraphemes };
 /** One grapheme cluster can hold any number of combining marks; the longest emoji has 15 units. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 /** Control characters other than tab and line breaks, and unpaired surrogates. */
-const FORBIDDEN_CHARACTER_PATTERN = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
-const INVISIBLE_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+const FORBIDDEN_CHARACTER_PATTERN = /[^\P{Cc}\p{White_Space}]|\p{Cs}/u;
+/** Word processors and note apps put line breaks other than LF on the clipboard. */
+const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+/** Left by iOS dictation and by pasted images; Android draws it as a box. */
+const OBJECT_REPLACEMENT_PATTERN = /\ufffc/g;
+/** In a name, an unclosed embedding, override or isolate would reorder the rest of a sentence. */
+const BIDI_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
+/** U+2800 is the blank Braille pattern. */
+const INVISIBLE_TEXT_PATTERN = /^[\s\u2800\p{Default_Ignorable_Code_Point}]*$/u;
 
 export function normalizeMultilineText(text: string): string {
-    if (INVISIBLE_TEXT_PATTERN.test(text)) return '';
-    return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+    const plainText = text
+        .replace(OBJECT_REPLACEMENT_PATTERN, '')
+        .replace(LINE_BREAK_PATTERN, '\n');
+    return INVISIBLE_TEXT_PATTERN.test(plainText) ? '' : plainText.normalize('NFC').trim();
 }
 
 export function normalizeSingleLineText(text: string): string {
-    return normalizeMultilineText(text).replace(/\s+/g, ' ');
+    return normalizeMultilineText(text.replace(BIDI_CONTROL_PATTERN, '')).replace(/\s+/g, ' ');
 }
 
 interface TextSchemaOptions {

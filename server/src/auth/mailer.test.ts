@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { createSmtpMailer } from '../../server/src/auth/mailer';
-import { startApiForTest } from '../support/apiHarness';
-import { expectError } from '../support/assertions';
-import { createHttpClient, signIn } from '../support/factories';
-import { startSmtpServer } from '../support/smtpServer';
+import { startApiForTest } from '../../../test/support/apiHarness';
+import { expectError } from '../../../test/support/assertions';
+import { createHttpClient, signIn } from '../../../test/support/factories';
+import { startSmtpServer } from '../../../test/support/smtpServer';
+import { createSmtpMailer } from './mailer';
 
 async function startApiWithSmtp() {
     const smtp = await startSmtpServer();
@@ -24,6 +24,14 @@ test('the code in the subject line signs in', async () => {
             source: expect.stringContaining('From: Pinfolk <hello@example.com>'),
         },
     ]);
+});
+
+test('mail reaches an address with an internationalized domain name', async () => {
+    const { api, smtp } = await startApiWithSmtp();
+
+    await createHttpClient(api).request('POST', '/auth/code', { email: 'tom&ann@müller.example' });
+
+    expect(smtp.messages[0].source).toContain('To: tom&ann@xn--mller-kva.example');
 });
 
 test('POST /auth/code answers 503 while the SMTP server is down', async () => {
