@@ -88,4 +88,20 @@ describe('the sign-in limit per IP address', () => {
 
         expect(await getStatus('192.0.2.5', { forwardedFor: '198.51.100.4' })).toBe(204);
     });
+
+    test('ignores the entries that a client put before those of a trusted proxy', async () => {
+        const getStatus = await startLimitedApi(['192.0.2.6']);
+        await getStatus('192.0.2.6', { forwardedFor: '203.0.113.1, 198.51.100.5' });
+
+        expect(await getStatus('192.0.2.6', { forwardedFor: '203.0.113.2, 198.51.100.5' })).toBe(
+            429,
+        );
+    });
+
+    test.each(['198.51.100.6', '[2001:db8:1::1]'])('ignores a port after %s', async (address) => {
+        const getStatus = await startLimitedApi(['192.0.2.7']);
+        await getStatus('192.0.2.7', { forwardedFor: `${address}:50001` });
+
+        expect(await getStatus('192.0.2.7', { forwardedFor: `${address}:50002` })).toBe(429);
+    });
 });

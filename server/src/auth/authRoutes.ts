@@ -10,12 +10,17 @@ import { NO_CONTENT, type App } from '../http/app';
 import { consumeRateLimit } from './rateLimitService';
 import { sendSignInCode, verifySignInCode } from './signInService';
 
+/** Some proxies forward `192.0.2.1:4711` or `[2001:db8::1]:4711`, which differs per connection. */
+function removePort(address: string): string {
+    return address.replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$1$2');
+}
+
 export function registerAuthRoutes(app: App, dependencies: AppDependencies): void {
     const { repositories, settings } = dependencies;
 
     async function limitByIpAddress(request: FastifyRequest): Promise<void> {
         await consumeRateLimit(dependencies, {
-            key: `ip ${normalizeIP(request.ip)}`,
+            key: `ip ${normalizeIP(removePort(request.ip))}`,
             maxRequestCount: settings.authRateLimitPerMinute,
             windowMinutes: 1,
         });
