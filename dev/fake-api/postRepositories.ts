@@ -56,6 +56,9 @@ export function createMemoryPostViewerRepository(store: MemoryStore): PostViewer
                 .map((row) => row.viewerId)
                 .sort(),
         hasViewer: async (postId, viewerId) => postViewers.has({ postId, viewerId }),
+        async deleteByAuthor(authorId) {
+            postViewers.delete({ authorId });
+        },
         async recomputeAllowedViewers(scope) {
             const expectedRows = scope.authorIds
                 .flatMap((authorId) => posts.filter({ authorId, state: 'published' }))

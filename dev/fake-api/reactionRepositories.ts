@@ -1,11 +1,9 @@
+import type { Comment } from '@pinfolk/contract';
 import type {
     ActivityEvent,
     ActivityRepository,
 } from '../../server/src/activity/activityRepository';
-import type {
-    CommentRepository,
-    VisibleComment,
-} from '../../server/src/comments/commentRepository';
+import type { CommentRepository } from '../../server/src/comments/commentRepository';
 import type { CommentRow } from '../../server/src/db/tables';
 import type { LikeRepository } from '../../server/src/likes/likeRepository';
 import type { MemoryStore } from './memoryStore';
@@ -34,7 +32,7 @@ export function createMemoryLikeRepository(store: MemoryStore): LikeRepository {
 export function createMemoryCommentRepository(store: MemoryStore): CommentRepository {
     const { comments } = store;
 
-    function listVisibleComments(viewerId: string, filter: Partial<CommentRow>): VisibleComment[] {
+    function listVisibleComments(viewerId: string, filter: Partial<CommentRow>): Comment[] {
         return comments
             .filter(filter)
             .filter((row) => canViewReaction(store, viewerId, row))
@@ -48,8 +46,14 @@ export function createMemoryCommentRepository(store: MemoryStore): CommentReposi
         async insert(comment) {
             comments.insertIfAbsent({ id: comment.id }, comment);
         },
-        async delete(filter) {
-            comments.delete(filter);
+        async deleteAsWriterOrAuthor(userId, id) {
+            const deletedRows = comments.delete(
+                (row) => row.id === id && [row.userId, row.postAuthorId].includes(userId),
+            );
+            return deletedRows.length === 1;
+        },
+        async deleteByWriter(userId) {
+            comments.delete({ userId });
         },
         async deleteByPosts(postIds) {
             comments.delete((comment) => postIds.includes(comment.postId));

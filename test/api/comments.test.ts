@@ -112,6 +112,16 @@ describe('deleting a comment', () => {
         expect(await readComments(fixture.author, fixture.postId)).toEqual(NO_COMMENTS);
     });
 
+    test('is allowed for a writer who can no longer see the post', async () => {
+        const { author, writer, postId, comment } = await createCommentedPost();
+        await author.request('DELETE', `/friends/${writer.id}`);
+
+        await writer.request('DELETE', `/comments/${comment.id}`);
+
+        await createFriendship(author, writer);
+        expect(await readComments(author, postId)).toEqual(NO_COMMENTS);
+    });
+
     test('answers 404 to another member who can see it', async () => {
         const { author, writer, comment } = await createCommentedPost();
         const viewer = await createFriendOf(api, author);

@@ -6,24 +6,22 @@ import { isBeforeCursor, matchAny, userSummaryJson } from '../db/expressions';
 import type { CommentRow } from '../db/tables';
 import { PAGE_ROW_LIMIT, type Cursor } from '../http/pagination';
 
-export interface VisibleComment extends Comment {
-    postAuthorId: string;
-}
-
 export interface CommentRepository {
-    findById(viewerId: string, id: string): Promise<VisibleComment | undefined>;
+    findById(viewerId: string, id: string): Promise<Comment | undefined>;
     /** Up to PAGE_ROW_LIMIT comments that precede `cursor`, newest first. */
-    listByPost(viewerId: string, postId: string, cursor: Cursor): Promise<VisibleComment[]>;
+    listByPost(viewerId: string, postId: string, cursor: Cursor): Promise<Comment[]>;
     /** Does nothing if `comment.id` is taken. */
     insert(comment: CommentRow): Promise<void>;
-    delete(filter: { id: string } | { userId: string }): Promise<void>;
+    /** Returns false unless the comment exists and `userId` is its writer or its post's author. */
+    deleteAsWriterOrAuthor(userId: string, id: string): Promise<boolean>;
+    deleteByWriter(userId: string): Promise<void>;
     deleteByPosts(postIds: string[]): Promise<void>;
 }
 
 const commentQuery = queryBuilder
     .selectFrom('comments')
     .innerJoin('users', 'users.id', 'comments.userId')
-    .select(['comments.id', 'postId', 'postAuthorId', 'text', 'comments.createdAt'])
+    .select(['comments.id', 'postId', 'text', 'comments.createdAt'])
     .select(userSummaryJson.as('author'));
 
 const selectComment = compileQuery((bind: Bind<{ id: string }>) =>
@@ -54,11 +52,16 @@ export function createCommentRepository({ db, queryAsViewer }: QueryContext): Co
                 .onConflict((conflict) => conflict.doNothing())
                 .execute();
         },
-        async delete(filter) {
-            await db
+        async deleteAsWriterOrAuthor(userId, id) {
+            const { numDeletedRows } = await db
                 .deleteFrom('comments')
-                .where(({ and }) => and(filter))
-                .execute();
+                .where('id', '=', id)
+                .where(({ or }) => or({ userId, postAuthorId: userId }))
+                .executeTakeFirstOrThrow();
+            return numDeletedRows === 1n;
+        },
+        async deleteByWriter(userId) {
+            await db.deleteFrom('comments').where('userId', '=', userId).execute();
         },
         async deleteByPosts(postIds) {
             await db.deleteFrom('comments').where('postId', '=', matchAny(postIds)).execute();

@@ -35,15 +35,12 @@ export async function createComment(
     return comment;
 }
 
-/** Allowed for the comment's writer and for the post's author. */
+/** Also deletes a hidden comment, which would reappear if its writer regained access. */
 export async function deleteComment(
     { repositories }: AppDependencies,
     userId: string,
     commentId: string,
 ): Promise<void> {
-    const comment = await repositories.comments.findById(userId, commentId);
-    if (comment?.author.id !== userId && comment?.postAuthorId !== userId) {
-        throw new NotFoundError('comment');
-    }
-    await repositories.comments.delete({ id: commentId });
+    const isDeleted = await repositories.comments.deleteAsWriterOrAuthor(userId, commentId);
+    if (!isDeleted) throw new NotFoundError('comment');
 }

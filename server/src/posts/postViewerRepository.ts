@@ -13,10 +13,12 @@ export interface PostViewerRepository {
     listViewerIds(postId: string): Promise<string[]>;
     hasViewer(postId: string, viewerId: string): Promise<boolean>;
     /**
-     * The only writer of post_viewers. Call it in the transaction that changed a post, friendship
-     * or group, which must hold the user lock of every author in `scope`.
+     * The only method that grants access. Call it in the transaction that changed a post,
+     * friendship or group, which must hold the user lock of every author in `scope`.
      */
     recomputeAllowedViewers(scope: RecomputeScope): Promise<void>;
+    /** For account deletion, where a diff of millions of rows would exceed the query timeout. */
+    deleteByAuthor(authorId: string): Promise<void>;
 }
 
 function buildScopeCondition({
@@ -59,6 +61,9 @@ export function createPostViewerRepository({ db }: QueryContext): PostViewerRepo
         listViewerIds: (postId) => listViewerIds({ postId }),
         hasViewer: async (postId, viewerId) =>
             (await listViewerIds({ postId, viewerId })).length > 0,
+        async deleteByAuthor(authorId) {
+            await db.deleteFrom('postViewers').where('authorId', '=', authorId).execute();
+        },
         async recomputeAllowedViewers(scope) {
             const isInScope = buildScopeCondition(scope);
             await sql`

@@ -15,11 +15,12 @@ async function eraseAccount(
         authorIds: friendIds,
         viewerIds: [userId],
     });
+    await transaction.postViewers.deleteByAuthor(userId);
     await erasePosts(transaction, userId, await transaction.posts.listIdsByAuthor(userId), now);
     await transaction.groups.delete({ ownerId: userId });
     await transaction.blocks.deleteByUser(userId);
     await transaction.likes.delete({ userId });
-    await transaction.comments.delete({ userId });
+    await transaction.comments.deleteByWriter(userId);
     await transaction.attachments.markDeleted({ ownerId: userId });
     await transaction.sessions.deleteByUser(userId);
     await transaction.users.update(userId, {
