@@ -44,6 +44,15 @@ test.each([
     expect(content.includes(locationMarker)).toBe(false);
 });
 
+test('removes the location tag that an Android camera writes', async () => {
+    const source = Buffer.from(clip);
+    source.write('©xyz\0\x12\x15\xc7+38.6916-009.2160/', source.indexOf('loci'), 'latin1');
+
+    const { content } = await storeVideo(source);
+
+    expect(content.includes('+38.6916')).toBe(false);
+});
+
 describe('a rotated QuickTime clip with a text track', async () => {
     const { item, content, input, videoTrack } = await storeVideo(quickTimeClip);
 
@@ -173,4 +182,12 @@ test('refuses a clip whose index claims a duration of months', async () => {
         'media_invalid',
         'durationMs',
     );
+});
+
+test('refuses a clip whose index lists more bytes than the file holds', async () => {
+    const packetByteLength = 100_000;
+    const source = Buffer.concat([clip, Buffer.alloc(20 * packetByteLength)]);
+    source.writeUInt32BE(packetByteLength, source.indexOf('stsz') + 8);
+
+    expectError(await sendUpload(member, source), 'media_invalid', 'corrupt');
 });

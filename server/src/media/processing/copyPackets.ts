@@ -13,6 +13,8 @@ import { ApiError } from '../../errors';
 const MAX_PACKET_COUNT = 50_000;
 /** The copy includes a few packets around the range, which the decoder needs. */
 const PACKET_COUNT_MARGIN = 64;
+/** Exceeds the space that the copy reserves for the index of two tracks. */
+const MAX_INDEX_BYTES = 8 * 1024 * 1024;
 
 /** In seconds. */
 interface TimeRange {
@@ -44,11 +46,20 @@ export async function copyPackets(
         });
         await assertNoTrackDiscarded(conversion);
         for (const track of output.tracks) track.metadata.name = undefined;
+        await limitOutputSize(conversion);
         await conversion.execute();
     } catch (error) {
         await output.cancel();
         throw error;
     }
+}
+
+/** The packets of a corrupt index can overlap, so that the copy of a small file fills the disk. */
+async function limitOutputSize(conversion: Conversion): Promise<void> {
+    const maxByteLength = (await conversion.input.source.getSize()) + MAX_INDEX_BYTES;
+    conversion.output.target.on('write', ({ end }) => {
+        if (end > maxByteLength) void conversion.cancel();
+    });
 }
 
 /** Counts the packets: the default extrapolates from the first few, and fails on a variable rate. */
