@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { setUpApi } from '../support/apiHarness';
-import { listFriendIds, listPostIds, listRequesterIds } from '../support/apiQueries';
+import {
+    createFriendOf,
+    listFriendIds,
+    listPostIds,
+    listRequesterIds,
+} from '../support/apiQueries';
 import { expectError } from '../support/assertions';
 import {
     createFollow,
@@ -106,6 +111,18 @@ test('unblocking restores nothing', async () => {
     expect(await listFriendIds(blocker)).toEqual([]);
     expect(await listRequesterIds(blocker)).toEqual([]);
     expect(await listPostIds(blockedMember)).toEqual([]);
+});
+
+test('unblocking one member keeps the other blocks', async () => {
+    const { blocker, blockedMember } = await createBlock();
+    const otherMember = await createFriendOf(api, blocker);
+    await blocker.request('POST', '/block', { userId: otherMember.id });
+
+    await blocker.request('DELETE', `/block/${otherMember.id}`);
+
+    expect((await blocker.request('GET', '/blocks')).users).toMatchObject([
+        { id: blockedMember.id },
+    ]);
 });
 
 test('unblocking allows a new request', async () => {

@@ -117,6 +117,16 @@ test("answers 404 to a change of another member's group", async () => {
     expectError(await friend.send('DELETE', path), 'not_found');
 });
 
+test.each([
+    { length: 0, status: 400 },
+    { length: 30, status: 200 },
+    { length: 31, status: 400 },
+])('answers $status to a name of $length characters', async ({ length, status }) => {
+    const owner = await createMember(api);
+
+    expect((await owner.send('POST', '/groups', { name: 'a'.repeat(length) })).status).toBe(status);
+});
+
 test('refuses the 101st group', async () => {
     const owner = await createMember(api);
     for (let index = 0; index < MAX_GROUP_COUNT; index++) await createGroup(owner);

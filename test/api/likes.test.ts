@@ -64,6 +64,16 @@ test("removing a like twice removes only the caller's like", async () => {
     });
 });
 
+test("removing a like keeps the caller's like of another post", async () => {
+    const { author, friend, path } = await createLikedPost();
+    const otherPath = `/posts/${(await createPost(author)).id}`;
+    await friend.request('PUT', `${otherPath}/like`);
+
+    await friend.request('DELETE', `${otherPath}/like`);
+
+    expect(await readLikes(friend, path)).toMatchObject({ isLikedByViewer: true });
+});
+
 test("a viewer learns nothing of a stranger's like", async () => {
     const { author, path } = await createLikedPost();
     const viewer = await createFriendOf(api, author);

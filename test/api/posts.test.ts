@@ -72,6 +72,24 @@ describe('POST /posts', () => {
         expectError(await sendPost(author, { media }), 'request_invalid', 'media');
     });
 
+    test.each([
+        { length: 500, status: 200 },
+        { length: 501, status: 400 },
+    ])('answers $status to a caption of $length characters', async ({ length, status }) => {
+        const author = await createMember(api);
+        const fields = { caption: 'a'.repeat(length), media: [await uploadPhoto(author)] };
+
+        expect((await sendPost(author, fields)).status).toBe(status);
+    });
+
+    test('refuses a poster for a photo', async () => {
+        const author = await createMember(api);
+        const [photo, poster] = [await uploadPhoto(author), await uploadPhoto(author)];
+        const media = [{ key: photo.key, posterKey: poster.key }];
+
+        expectError(await sendPost(author, { media }), 'request_invalid', 'posterKey');
+    });
+
     test('refuses a video without a poster', async () => {
         const author = await createMember(api);
         const { key } = await uploadVideo(author);

@@ -1,7 +1,7 @@
 import { mkdir, readdir, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Duration } from 'date-fns';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getObjectName, listStoredSizes } from '../../server/src/media/mediaObjects';
 import { purgeExpiredData } from '../../server/src/purge/purgeExpiredData';
 import { startPurgeJob } from '../../server/src/purge/purgeJob';
@@ -17,6 +17,7 @@ import {
 } from '../support/factories';
 
 const api = await setUpApi();
+const client = createHttpClient(api);
 const { mediaStorage, temporaryDirectory } = api.dependencies;
 
 function purgeAfter(duration: Duration) {
@@ -109,6 +110,35 @@ describe('the purge keeps', () => {
         expect(await listRemainingParts(key)).toEqual(ALL_PARTS);
     });
 
+    test("a deleted account's upload while it may still be being written", async () => {
+        const member = await createMember(api);
+        const { key } = await uploadPhoto(member);
+        await member.request('DELETE', '/me');
+
+        await purgeAfter({ minutes: 59 });
+
+        expect(await listRemainingParts(key)).toEqual(ALL_PARTS);
+    });
+
+    test('a sign-in code that has not expired', async () => {
+        const email = createUniqueEmail();
+        await client.request('POST', '/auth/code', { email });
+
+        await purgeAfter({ minutes: 9 });
+
+        const body = { email, code: api.readSignInCode(email) };
+        expect((await client.send('POST', '/auth/verify', body)).status).toBe(200);
+    });
+
+    test('the count of an open rate-limit window', async () => {
+        const body = { email: createUniqueEmail() };
+        for (let index = 0; index < 10; index++) await client.request('POST', '/auth/code', body);
+
+        await purgeAfter({ minutes: 59 });
+
+        expect((await client.send('POST', '/auth/code', body)).status).toBe(429);
+    });
+
     test('a session that has not expired', async () => {
         const member = await createMember(api);
 
@@ -122,7 +152,7 @@ test.each(['sessions', 'signInCodes', 'rateLimits'] as const)(
     'removes expired %s',
     async (tableName) => {
         await createMember(api);
-        await createHttpClient(api).request('POST', '/auth/code', { email: createUniqueEmail() });
+        await client.request('POST', '/auth/code', { email: createUniqueEmail() });
 
         await purgeAfter({ days: 182 });
 
@@ -177,4 +207,16 @@ test('the job logs a failed run instead of throwing', async () => {
     await stopJob();
 
     expect(logger.error).toHaveBeenCalledExactlyOnceWith({ err: error }, 'purge failed');
+});
+
+test('the job runs again after 15 minutes', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const deleteExpired = vi.spyOn(api.dependencies.repositories.sessions, 'deleteExpired');
+    const stopJob = startPurgeJob(api.dependencies, api.app.log);
+
+    vi.advanceTimersByTime(15 * 60 * 1000);
+    await stopJob();
+
+    expect(deleteExpired).toHaveBeenCalledTimes(2);
 });

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type { AppDependencies } from '../dependencies';
 import { purgeExpiredData } from './purgeExpiredData';
@@ -10,22 +9,19 @@ export function startPurgeJob(
     dependencies: AppDependencies,
     logger: FastifyBaseLogger,
 ): () => Promise<void> {
-    const abortController = new AbortController();
-    const { signal } = abortController;
+    // Each run waits for the previous one, so that runs never overlap.
+    let lastRun = Promise.resolve();
 
-    async function runUntilAborted(): Promise<void> {
-        while (!signal.aborted) {
-            await purgeExpiredData(dependencies).catch((error: unknown) => {
-                logger.error({ err: error }, 'purge failed');
-            });
-            // Rejects only on abort, which ends the loop.
-            await sleep(PURGE_INTERVAL_MS, undefined, { signal }).catch(() => {});
-        }
+    function enqueueRun(): void {
+        lastRun = lastRun
+            .then(() => purgeExpiredData(dependencies))
+            .catch((error: unknown) => logger.error({ err: error }, 'purge failed'));
     }
 
-    const completion = runUntilAborted();
+    enqueueRun();
+    const timer = setInterval(enqueueRun, PURGE_INTERVAL_MS);
     return () => {
-        abortController.abort();
-        return completion;
+        clearInterval(timer);
+        return lastRun;
     };
 }
