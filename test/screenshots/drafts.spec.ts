@@ -65,7 +65,10 @@ test('failed', async ({ openApp, members }) => {
 
     await phone.network.failRequests('POST /media', 'storage_unavailable');
     await sharePost(phone, ['dune-ridge.jpg'], 'Sand in everything');
-    await phone.pressButton("2 drafts, Couldn't post");
+    await expect(phone.page.getByText('Retrying soon')).toBeVisible();
+    await saveScreenshots(phone, 'banner-retrying');
+
+    await phone.pressButton('2 drafts, Retrying soon');
     await saveScreenshots(phone, 'failed');
 });
 
