@@ -71,6 +71,7 @@ export function LocationField(props: LocationFieldProps): ReactElement {
                 <ListRow
                     leading={<ActivityIndicator color={colors.label} style={tw`size-6`} />}
                     title="Finding your location…"
+                    subtitle="This can take a few seconds"
                 />
             )}
             {failure && <LocationFailureRow failure={failure} onSearch={() => openPicker(null)} />}
