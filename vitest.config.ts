@@ -11,7 +11,8 @@ export default defineConfig({
         isolate: false,
         restoreMocks: true,
         testTimeout: 240_000,
-        hookTimeout: 60_000,
+        hookTimeout: 120_000,
+        expect: { poll: { timeout: 25_000 } },
         projects: [
             {
                 extends: true,

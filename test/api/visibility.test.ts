@@ -10,6 +10,7 @@ import { OPERATIONS } from '../support/visibilityOperations';
 const api = await setUpApi();
 
 const MEMBER_COUNT = 5;
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
 function generateSteps(stepCount: number, operationNames: string[], actorCount = MEMBER_COUNT) {
     const step = fc.record({
@@ -48,7 +49,7 @@ function runStep(model: VisibilityModel, members: Member[], step) {
 async function checkPost(model: VisibilityModel, viewer: Member, post: ModelPost) {
     const path = `/posts/${post.id}`;
     const paths = [path, `${path}/likes`, `${path}/comments`, `/media/${post.mediaKey}`];
-    const responses = await Promise.all(paths.map((url) => viewer.send('GET', url)));
+    const responses = await Promise.all(paths.map((url) => api.injectRequest(viewer, 'GET', url)));
 
     const isVisible = model.canViewPost(viewer.id, post);
     expect(responses.map(({ status }) => status)).toEqual(paths.map(() => (isVisible ? 200 : 404)));
@@ -95,7 +96,7 @@ async function checkActivity(model: VisibilityModel, viewer: Member, members: Me
     expect(events.sort()).toEqual(expectedEvents.sort());
 }
 
-test('every read agrees with the visibility model after each random step', async () => {
+test.each(SEEDS)('every read agrees with the model after each step of seed %i', async (seed) => {
     const randomSteps = generateSteps(16, Object.keys(OPERATIONS));
 
     const property = fc.asyncProperty(initialSteps, randomSteps, async (setupSteps, steps) => {
@@ -117,5 +118,5 @@ test('every read agrees with the visibility model after each random step', async
     });
 
     // Shrinking would replay hundreds of sequences and exceed the test's timeout.
-    await fc.assert(property, { seed: 1, numRuns: 10, unbiased: true, endOnFailure: true });
+    await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
 });

@@ -29,7 +29,7 @@ async function startOutage() {
 async function interruptRequest<Response>(sendRequest: () => Promise<Response>) {
     const lock = await lockTable(api.database, 'post_viewers');
     const response = sendRequest();
-    await lock.waitForBlockedQuery();
+    await lock.waitForBlockedQueries();
     await dropApiConnections();
     await lock.release();
     return response;

@@ -22,8 +22,6 @@ import { startServerProcess } from '../support/serverProcess';
 import { startSmtpServer } from '../support/smtpServer';
 import { createTestDatabase } from '../support/testDatabase';
 
-const POLL_OPTIONS = { timeout: 20_000 };
-
 await ensureCityIndex();
 const database = await createTestDatabase();
 const mediaDirectory = await mkdtemp(join(tmpdir(), 'pinfolk-media-'));
@@ -78,7 +76,7 @@ test('SIGKILL during a publication leaves no partial post, and the retry publish
     const interruption = expect(author.send('POST', '/posts', body)).rejects.toThrow(
         'fetch failed',
     );
-    await lock.waitForBlockedQuery();
+    await lock.waitForBlockedQueries();
 
     await server.stop('SIGKILL');
     await Promise.all([interruption, lock.release(), restartServer()]);
@@ -91,14 +89,14 @@ test('SIGKILL during a publication leaves no partial post, and the retry publish
 test('the purge removes the temporary file of an upload that SIGKILL interrupted', async () => {
     const upload = startUpload(api, await createMember(api));
     await upload.write(await createJpeg());
-    await expect.poll(listUploadDirectories, POLL_OPTIONS).toHaveLength(1);
+    await expect.poll(listUploadDirectories).toHaveLength(1);
 
     await server.stop('SIGKILL');
     const [name] = await listUploadDirectories();
     await utimes(join(temporaryDirectory, name), 0, 0);
     await restartServer();
 
-    await expect.poll(listUploadDirectories, POLL_OPTIONS).toEqual([]);
+    await expect.poll(listUploadDirectories).toEqual([]);
 });
 
 test('SIGKILL while an upload is being stored leaves no object without a row', async () => {
@@ -106,7 +104,7 @@ test('SIGKILL while an upload is being stored leaves no object without a row', a
     const previousNames = await listFileNames(mediaDirectory);
     const lock = await lockTable(database, 'media');
     const interruption = expect(uploadPhoto(member)).rejects.toThrow('fetch failed');
-    await lock.waitForBlockedQuery();
+    await lock.waitForBlockedQueries();
 
     await server.stop('SIGKILL');
     await Promise.all([interruption, lock.release(), restartServer()]);
@@ -133,7 +131,7 @@ test('the process answers 503 to an upload that loses its database connection, a
     const jpeg = await createJpeg();
     const lock = await lockTable(database, 'media');
     const response = sendUpload(member, jpeg);
-    await lock.waitForBlockedQuery();
+    await lock.waitForBlockedQueries();
 
     await database.query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
         where datname = current_database() and application_name = 'pinfolk'`);

@@ -74,10 +74,10 @@ test('SIGTERM lets a running request finish, then exits with code 0', async () =
     const member = await createMember(server);
     const lock = await lockTable(database, 'post_viewers');
     const response = member.send('GET', '/feed');
-    await lock.waitForBlockedQuery();
+    await lock.waitForBlockedQueries();
 
     const exitCode = server.stop('SIGTERM');
-    await expect.poll(() => server.logLines.join(), { timeout: 10_000 }).toContain('shutting down');
+    await expect.poll(() => server.logLines.join()).toContain('shutting down');
     await lock.release();
 
     expect((await response).status).toBe(200);

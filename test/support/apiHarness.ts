@@ -1,4 +1,4 @@
-import type { RouteOptions } from 'fastify';
+import type { HTTPMethods, RouteOptions } from 'fastify';
 import { afterAll, inject, onTestFinished } from 'vitest';
 import {
     createFakeDependencies,
@@ -12,6 +12,7 @@ import { connectDatabase } from '../../server/src/db/database';
 import { createPostgresRepositories } from '../../server/src/repositories';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeGeocoder } from '../fakes/geocoder';
+import type { Account } from './factories';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 type ApiOptions = Partial<Omit<FakeDependencyOptions, 'clock'>>;
@@ -36,6 +37,16 @@ async function startApi(options: ApiOptions) {
         routes,
         clock,
         dependencies,
+        /** Like an account's `send`, without the cost of `fetch`: for tests with thousands of requests. */
+        async injectRequest({ token }: Account, method: HTTPMethods, url: string, body?: unknown) {
+            const headers = {
+                authorization: `Bearer ${token}`,
+                ...(body !== undefined && { 'content-type': 'application/json' }),
+            };
+            const response = await app.inject({ method, url, headers, body: JSON.stringify(body) });
+            const isJson = response.headers['content-type']?.includes('json');
+            return { status: response.statusCode, body: isJson ? response.json() : response.body };
+        },
         async close() {
             app.server.closeAllConnections();
             await app.close();

@@ -1,6 +1,8 @@
 // For tests that need more rows than requests can create quickly, or an exact timestamp.
 import { randomUUID } from 'node:crypto';
 import type { Post } from '@pinfolk/contract';
+import type { MediaRow } from '../../server/src/db/tables';
+import { generateMediaKey } from '../../server/src/media/mediaObjects';
 import type { TestApi } from './apiHarness';
 
 /** Inserts `copyCount` posts that differ from `post` only in their ids, and returns those ids. */
@@ -15,6 +17,21 @@ export function insertPostCopies(api: TestApi, post: Post, copyCount: number) {
         await postViewers.recomputeAllowedViewers({ authorIds: [authorId], postIds });
         return postIds;
     });
+}
+
+/** Inserts the row of an unattached photo, without its objects. */
+export async function insertPhotoRow(api: TestApi, ownerId: string) {
+    const key = generateMediaKey('photo');
+    await api.dependencies.repositories.media.insert({
+        key,
+        ownerId,
+        state: 'unattached',
+        type: 'photo',
+        width: 64,
+        height: 48,
+        createdAt: api.clock.now().toISOString(),
+    } as MediaRow);
+    return { key };
 }
 
 export function insertFriends(api: TestApi, userId: string, friendCount: number) {

@@ -2,6 +2,16 @@ import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 import type { TestDatabase } from './testDatabase';
 
+/** The queries that wait for this connection, or for another query that does. */
+const SELECT_BLOCKED_QUERIES_SQL = `
+    with recursive blockers (pid) as (
+        select pg_backend_pid()
+        union
+        select pg_locks.pid from pg_locks, blockers
+        where not granted and blockers.pid = any(pg_blocking_pids(pg_locks.pid))
+    )
+    select from blockers where pid <> pg_backend_pid()`;
+
 /** Holds a lock on a table, so that a test can act while a request waits for it. */
 export async function lockTable(
     database: TestDatabase,
@@ -13,14 +23,13 @@ export async function lockTable(
     onTestFinished(() => client.end());
     await client.query(`begin; lock table ${tableName} in ${mode} mode`);
 
-    async function countBlockedLocks() {
-        const text = 'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))';
-        return (await client.query(text)).rowCount;
+    async function countBlockedQueries() {
+        return (await client.query(SELECT_BLOCKED_QUERIES_SQL)).rowCount;
     }
 
     return {
-        async waitForBlockedQuery() {
-            await expect.poll(countBlockedLocks, { timeout: 10_000 }).toBeGreaterThan(0);
+        async waitForBlockedQueries(queryCount = 1) {
+            await expect.poll(countBlockedQueries).toBeGreaterThanOrEqual(queryCount);
         },
         release: () => client.query('rollback'),
     };

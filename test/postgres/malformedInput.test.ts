@@ -3,7 +3,7 @@ import { errorResponseSchema } from '@pinfolk/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FAKE_CITIES } from '../fakes/geocoder';
-import { setUpApi } from '../support/apiHarness';
+import { setUpPostgresApi } from '../support/apiHarness';
 import { buildPlaceInput } from '../support/apiQueries';
 import {
     createFriends,
@@ -13,7 +13,7 @@ import {
     uploadPhoto,
 } from '../support/factories';
 
-const api = await setUpApi();
+const api = await setUpPostgresApi();
 
 const EDGE_CASE_TIMESTAMPS = [
     '0000-01-01T00:00:00.000Z',
@@ -113,7 +113,12 @@ test.each(routesWithInput)(
                     (name) => `${name}=${encodeValue(query[name])}`,
                 );
 
-                const response = await author.send(method, `${pathname}?${search.join('&')}`, body);
+                const response = await api.injectRequest(
+                    author,
+                    method,
+                    `${pathname}?${search.join('&')}`,
+                    body,
+                );
 
                 expect(response.status).toBeLessThan(500);
                 if (response.status >= 400) errorResponseSchema.parse(response.body);

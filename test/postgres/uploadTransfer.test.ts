@@ -1,17 +1,17 @@
 import { readdir, rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_MEDIA_BYTES } from '@pinfolk/contract';
+import sharp, { type Sharp } from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { setUpApi, startApiForTest } from '../support/apiHarness';
+import { setUpPostgresApi, startApiForTest } from '../support/apiHarness';
 import { expectError } from '../support/assertions';
 import { createMember } from '../support/factories';
 import { createJpeg } from '../support/mediaFixtures';
 import { listFileNames, sendUpload, startUpload } from '../support/mediaRequests';
 
 const MEBIBYTE = 1024 * 1024;
-const POLL_OPTIONS = { timeout: 10_000 };
 
-const api = await setUpApi();
+const api = await setUpPostgresApi();
 const member = await createMember(api);
 const jpeg = await createJpeg();
 const { temporaryDirectory, mediaStorage } = api.dependencies;
@@ -85,21 +85,38 @@ describe('a malformed request', () => {
 test('a client that disconnects mid-upload leaves no file', async () => {
     const upload = startUpload(api, member);
     await upload.write(jpeg);
-    await expect.poll(() => listFileNames(temporaryDirectory), POLL_OPTIONS).toHaveLength(1);
+    await expect.poll(() => listFileNames(temporaryDirectory)).toHaveLength(1);
 
     upload.disconnect();
 
-    await expect.poll(() => readdir(temporaryDirectory), POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => readdir(temporaryDirectory)).toEqual([]);
 });
 
 test("stalled uploads do not delay another member's", async () => {
     const stalledUploads = Array.from({ length: 5 }, () => startUpload(api, member));
-    await expect.poll(() => listFileNames(temporaryDirectory), POLL_OPTIONS).toHaveLength(5);
+    await expect.poll(() => listFileNames(temporaryDirectory)).toHaveLength(5);
 
     const response = await sendUpload(await createMember(api), jpeg);
 
     stalledUploads.forEach((upload) => upload.disconnect());
     expect(response.status).toBe(200);
+});
+
+test('at most two items are processed at once', async () => {
+    const { metadata: readMetadata } = sharp.prototype;
+    let activeCount = 0;
+    let maxActiveCount = 0;
+    vi.spyOn(sharp.prototype, 'metadata').mockImplementation(async function (this: Sharp) {
+        activeCount += 1;
+        maxActiveCount = Math.max(maxActiveCount, activeCount);
+        await sleep(100);
+        activeCount -= 1;
+        return readMetadata.call(this);
+    });
+
+    await Promise.all(Array.from({ length: 6 }, () => sendUpload(member, jpeg)));
+
+    expect(maxActiveCount).toBeOneOf([1, 2]);
 });
 
 describe('the timeout', () => {
