@@ -1,7 +1,12 @@
-/** Packages that are published as ES modules, JSX or Flow. */
-const UNCOMPILED_PACKAGES = [
-    '@?react-native',
-    '@?expo',
+import { readdirSync, readFileSync } from 'node:fs';
+
+/** These need Expo's Babel preset: for Flow, or for the platform name that it inlines. */
+const BABEL_PACKAGES = ['react-native/(?!.*/Renderer/implementations)', '@react-native', '@?expo'];
+
+/** These need only their imports, JSX and types converted, which Sucrase does many times faster. */
+const SUCRASE_PACKAGES = [
+    'react-native-',
+    'expo-router',
     'standard-navigation',
     '@shopify/flash-list',
     'supercluster',
@@ -9,22 +14,33 @@ const UNCOMPILED_PACKAGES = [
     'geokdbush',
     'tinyqueue',
 ];
+const SUCRASE = ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }];
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 const sharedConfig = {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+        `/node_modules/(?!${[...BABEL_PACKAGES, ...SUCRASE_PACKAGES].join('|')})`,
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/jest/failOnConsole.ts'],
+    // Reading a global is slow in Jest's sandbox; these become parameters of each module.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
 };
 
-function createPhoneProject(platform) {
+function createPhoneProject(platform, testPatterns) {
+    const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
     return {
         ...sharedConfig,
         displayName: platform,
         preset: `jest-expo/${platform}`,
         resolver: 'react-native-worklets/jest/resolver.js',
-        testMatch: ['<rootDir>/{src,test/acceptance,test/app}/**/*.test.{ts,tsx}'],
+        testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
         testPathIgnorePatterns: ['<rootDir>/src/lib/'],
+        transform: {
+            [`/node_modules/(${SUCRASE_PACKAGES.join('|')}).*${SCRIPT_PATTERN}`]: SUCRASE,
+            [SCRIPT_PATTERN]: ['babel-jest', { caller }],
+        },
         clearMocks: true,
         setupFiles: [
             'react-native-gesture-handler/jestSetup.js',
@@ -37,15 +53,26 @@ function createPhoneProject(platform) {
     };
 }
 
+const platformDependentAppTests = readdirSync('test/app')
+    .map((fileName) => `test/app/${fileName}`)
+    .filter((path) => readFileSync(path, 'utf8').includes('Platform.OS'));
+
 export default {
     globalSetup: '<rootDir>/test/jest/globalSetup.ts',
     testTimeout: 60_000,
     maxWorkers: '100%',
-    workerIdleMemoryLimit: '1500MB',
     projects: [
-        // Pure functions do not depend on the platform.
-        { ...sharedConfig, displayName: 'lib', testMatch: ['<rootDir>/src/lib/**/*.test.ts'] },
-        createPhoneProject('ios'),
-        createPhoneProject('android'),
+        {
+            ...sharedConfig,
+            displayName: 'lib',
+            testMatch: ['<rootDir>/src/lib/**/*.test.ts'],
+            transform: { [SCRIPT_PATTERN]: SUCRASE },
+        },
+        createPhoneProject('ios', ['{src,test/acceptance,test/app}/**/*.test.{ts,tsx}']),
+        // The other tests run the same code of the app on both platforms.
+        createPhoneProject('android', [
+            '{src/device,test/acceptance}/**/*.test.{ts,tsx}',
+            ...platformDependentAppTests,
+        ]),
     ],
 };

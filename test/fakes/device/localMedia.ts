@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import type { LocalPhoto, LocalVideo } from '@/device/localMedia';
 import { createJpeg, readClip } from '../../support/mediaFixtures';
-import { writeTemporaryFile } from './sandbox';
+import { writeTemporaryFileAsync } from './sandbox';
 
 export const DEFAULT_CLIP_METADATA = { width: 180, height: 320, durationMs: 30_000 };
 
@@ -11,7 +11,7 @@ export async function createLocalPhoto({
     height = 300,
     color = 'teal',
 } = {}): Promise<LocalPhoto> {
-    const uri = writeTemporaryFile(await createJpeg({ width, height, color }), '.jpg');
+    const uri = await writeTemporaryFileAsync(createJpeg({ width, height, color }), '.jpg');
     return { type: 'photo', uri, width, height };
 }
 
@@ -22,6 +22,6 @@ interface LocalVideoOptions extends Partial<typeof DEFAULT_CLIP_METADATA> {
 /** Copies a fixture clip to the cache directory. The metadata is reported as given. */
 export async function createLocalVideo(options: LocalVideoOptions = {}): Promise<LocalVideo> {
     const { clipName = 'colors-30s.mp4', ...metadata } = options;
-    const uri = writeTemporaryFile(await readClip(clipName), extname(clipName));
+    const uri = await writeTemporaryFileAsync(readClip(clipName), extname(clipName));
     return { type: 'video', uri, ...DEFAULT_CLIP_METADATA, ...metadata };
 }
