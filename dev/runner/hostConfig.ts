@@ -1,4 +1,4 @@
-import { lanNetwork } from 'lan-network';
+import { networkInterfaces } from 'node:os';
 import { API_PORT } from '../ports';
 
 export interface HostConfig {
@@ -9,15 +9,17 @@ export interface HostConfig {
     apiUrl: string;
 }
 
-/** Asks as Metro does, so that both choose the same interface beside a VPN or a container bridge. */
-async function getLanAddress(): Promise<string> {
-    const { address, internal: isLoopback } = await lanNetwork({ noDhcp: true });
-    if (isLoopback) throw new Error('--lan needs a network interface with an IPv4 address');
-    return address;
+function getLanAddress(): string {
+    const lanInterface = Object.values(networkInterfaces())
+        .flat()
+        .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+    if (!lanInterface) throw new Error('--lan needs a network interface with an IPv4 address');
+    return lanInterface.address;
 }
 
-export async function getHostConfig(isLan: boolean): Promise<HostConfig> {
-    const publicHost = isLan ? await getLanAddress() : 'localhost';
+/** `host` replaces the first interface's address, which can belong to a VPN or a container bridge. */
+export function getHostConfig(isLan: boolean, host?: string): HostConfig {
+    const publicHost = isLan ? (host ?? getLanAddress()) : 'localhost';
     return {
         isLan,
         listenAddress: isLan ? '0.0.0.0' : '127.0.0.1',

@@ -9,8 +9,10 @@ import { getHostConfig } from './hostConfig';
 import { describeServers, describeStorage } from './startupMessages';
 
 async function runServers(shutdownSignal: AbortSignal): Promise<void> {
-    const { values } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
-    const hostConfig = await getHostConfig(values.lan);
+    const { values } = parseArgs({
+        options: { lan: { type: 'boolean', default: false }, host: { type: 'string' } },
+    });
+    const hostConfig = getHostConfig(values.lan, values.host);
     await assertPortsAreFree(hostConfig.listenAddress);
     const databaseUrl = process.env.DATABASE_URL;
     console.log(describeStorage(databaseUrl));
