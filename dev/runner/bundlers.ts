@@ -16,8 +16,12 @@ async function runBundler(
         process.execPath,
         [EXPO_CLI_PATH, 'start', ...startArguments, hostArgument],
         {
-            // Takes precedence over .env, which can hold the address of the production server.
-            env: { ...EXPO_ENVIRONMENT, API_URL: apiUrl },
+            env: {
+                ...EXPO_ENVIRONMENT,
+                // Takes precedence over .env, which can hold the address of the production server.
+                API_URL: apiUrl,
+                ...(isLan && { REACT_NATIVE_PACKAGER_HOSTNAME: publicHost }),
+            },
             stdio: ['ignore', 'pipe', 'pipe'],
         },
     );
