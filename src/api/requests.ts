@@ -13,12 +13,21 @@ import {
     type UseMutationResult,
     type UseQueryResult,
 } from '@tanstack/react-query';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useServices } from '@/contexts/ServicesContext';
 import { createOptimisticUpdate } from './optimisticUpdate';
 import { INLINE_ERROR_OPTIONS } from './queryClient';
 
 export const REQUESTS_QUERY_KEY = ['requests'] as const;
 const SENT_REQUESTS_QUERY_KEY = ['sentRequests'] as const;
+
+export const REQUEST_POLL_INTERVAL_MS = 3_000;
+/** A friend who has just shown or sent a code usually follows back within this time. */
+const FOLLOW_BACK_WINDOW_MINUTES = 10;
+
+function isRecentRequest({ createdAt }: SentRequest): boolean {
+    return differenceInMinutes(Date.now(), createdAt) < FOLLOW_BACK_WINDOW_MINUTES;
+}
 
 export function removeRequest(requests: FollowRequest[], userId: string): FollowRequest[] {
     return requests.filter(({ user }) => user.id !== userId);
@@ -45,6 +54,8 @@ export function useSentRequestsQuery(): UseQueryResult<SentRequest[]> {
         queryFn: async ({ signal }) =>
             (await api.request('GET', '/sent-requests', { schema: sentRequestListSchema, signal }))
                 .sentRequests,
+        refetchInterval: ({ state }) =>
+            state.data?.some(isRecentRequest) && REQUEST_POLL_INTERVAL_MS,
     });
 }
 

@@ -7,6 +7,7 @@ import { createLocalPhoto } from '../fakes/device/localMedia';
 import {
     createFollow,
     createMember,
+    createPost,
     createUniqueEmail,
     getInviteToken,
 } from '../support/factories';
@@ -120,6 +121,19 @@ describe('an invite link', () => {
         await screen.findByText('Request sent');
         const { requests } = await inviter.request('GET', '/requests');
         expect(requests).toMatchObject([{ user: { id: member.id } }]);
+    });
+
+    test("fills the open Feed with the sender's posts once they follow back", async () => {
+        const { inviter, member, link } = await createInvite();
+        await createPost(inviter, { caption: 'Welcome, Ben' });
+        const { services } = await renderApp({ member, url: link });
+        await pressButton('Follow');
+        await pressButton('Done');
+        await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+
+        await createFollow(inviter, member);
+
+        expect(await screen.findByText('Welcome, Ben')).toBeOnTheScreen();
     });
 
     test('opens over the current screen of the running app', async () => {

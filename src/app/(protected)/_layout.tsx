@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFriendsQuery } from '@/api/friends';
 import { PendingInvite } from '@/components/invite/PendingInvite';
+import { useFollowBackPolling } from '@/components/invite/useFollowBackPolling';
 import { PostSheetProvider } from '@/components/post/PostSheetProvider';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function ProtectedLayout(): ReactElement {
     // Each response evicts the cached posts of former friends, whichever screen is open.
     useFriendsQuery();
+    useFollowBackPolling();
 
     return (
         <PostSheetProvider>

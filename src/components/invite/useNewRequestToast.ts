@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useRequestsQuery } from '@/api/requests';
+import { REQUEST_POLL_INTERVAL_MS, useRequestsQuery } from '@/api/requests';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useShowToast } from '@/hooks/useShowToast';
 import { getFirstName } from '@/lib/names';
-
-const POLL_INTERVAL_MS = 3_000;
 
 /** Polls for requests while the screen is active, and announces each one that arrives. */
 export function useNewRequestToast(): void {
     const showToast = useShowToast();
     const isActive = useIsScreenActive();
-    const requests = useRequestsQuery({ refetchInterval: isActive && POLL_INTERVAL_MS }).data;
+    const requests = useRequestsQuery({
+        refetchInterval: isActive && REQUEST_POLL_INTERVAL_MS,
+    }).data;
     const previousRequestsRef = useRef(requests);
 
     useEffect(() => {
