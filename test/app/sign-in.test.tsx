@@ -47,7 +47,7 @@ test('refuses a malformed address without a request', async () => {
 
     await submitEmail('gran@example');
 
-    expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter an address like me@example.com.')).toBeOnTheScreen();
     expect(device.network.getRequests()).toEqual([]);
 });
 

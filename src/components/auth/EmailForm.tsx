@@ -28,7 +28,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
         if (requestCode.isPending) return;
         const email = emailSchema.safeParse(text).data;
         if (email === undefined) {
-            setErrorMessage('Enter an address like name@example.com.');
+            setErrorMessage('Enter an address like me@example.com.');
             return;
         }
         setErrorMessage(undefined);

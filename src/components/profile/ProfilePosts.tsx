@@ -2,6 +2,7 @@ import type { Post } from '@pinfolk/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { usePostListQuery } from '@/api/postLists';
 import { PostMap } from '@/components/map/PostMap';
 import { PostListFooter } from '@/components/post/PostListFooter';
@@ -39,6 +40,7 @@ export function ProfilePosts(props: ProfilePostsProps): ReactElement {
             <>
                 {tabs}
                 <PostMap scope={scope} />
+                <View style={{ height: props.bottomInset }} />
             </>
         );
     }

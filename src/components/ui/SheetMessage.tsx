@@ -27,7 +27,7 @@ export function SheetMessage({ icon, tone, title, message }: SheetMessageProps):
             <Text role="heading" variant={isCompact ? 'header' : 'title'} isCentered>
                 {title}
             </Text>
-            <Text variant="caption" color="label-secondary" isCentered>
+            <Text variant={isCompact ? 'metadata' : 'caption'} color="label-secondary" isCentered>
                 {message}
             </Text>
         </View>

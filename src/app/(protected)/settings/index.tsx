@@ -26,7 +26,7 @@ export default function SettingsScreen(): ReactElement {
                 title={profile?.displayName ?? 'Edit profile'}
                 subtitle={profile?.email}
                 leading={profile && !isCompact && <Avatar user={profile} />}
-                hasChevron
+                hasChevron={!isCompact}
                 onPress={() => router.navigate('/edit-profile')}
             />
 
