@@ -10,6 +10,7 @@ import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDrafts } from '@/hooks/useDrafts';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { canRetryDraft, describeDraftState, findFeaturedDraft } from '@/lib/draftSummary';
 import { formatCount } from '@/lib/format';
 import { DraftStatus } from './DraftStatus';
@@ -18,6 +19,7 @@ import { DraftStatus } from './DraftStatus';
 export function DraftBanner(): ReactElement | null {
     const { tw } = useTheme();
     const { draftManager } = useServices();
+    const hasThumbnail = !useIsCompactWidth();
     const drafts = useDrafts();
     const draft = findFeaturedDraft(drafts);
     if (!draft) return null;
@@ -29,15 +31,17 @@ export function DraftBanner(): ReactElement | null {
                 aria-label={`${formatCount(drafts.length, 'draft')}, ${describeDraftState(draft.state).title}`}
                 onPress={() => router.navigate('/drafts')}
                 style={tw`flex-1 flex-row items-center gap-3 px-3 py-2.5`}>
-                <View>
-                    <ItemThumbnail item={draft.items[0]} width={42} height={42} />
-                    {drafts.length > 1 && (
-                        <CountBadge
-                            count={drafts.length}
-                            style={tw`absolute -top-1.5 -right-1.5`}
-                        />
-                    )}
-                </View>
+                {hasThumbnail && (
+                    <View>
+                        <ItemThumbnail item={draft.items[0]} width={42} height={42} />
+                        {drafts.length > 1 && (
+                            <CountBadge
+                                count={drafts.length}
+                                style={tw`absolute -top-1.5 -right-1.5`}
+                            />
+                        )}
+                    </View>
+                )}
                 <View style={tw`flex-1`}>
                     <DraftStatus state={draft.state} maxFontScale={MAX_CONTROL_FONT_SCALE} />
                 </View>
