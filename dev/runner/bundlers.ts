@@ -9,7 +9,7 @@ import type { HostConfig } from './hostConfig';
 async function runBundler(
     name: string,
     startArguments: string[],
-    { isLan, apiUrl }: HostConfig,
+    { isLan, publicHost, apiUrl }: HostConfig,
 ): Promise<never> {
     const hostArgument = isLan ? '--lan' : '--localhost';
     const child = spawn(
