@@ -58,6 +58,8 @@ test('report', async ({ openApp, members }) => {
     await saveScreenshots(phone, 'menu');
 
     await phone.pressButton('Report post');
+    // Playwright would scroll a sheet that is still opening into view, and so displace it.
+    await expect(phone.page.getByText('Send report')).toBeInViewport();
     await phone.page.getByRole('radio', { name: 'Spam' }).click();
     await saveScreenshots(phone, 'report');
 

@@ -48,8 +48,10 @@ export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
                     {user.displayName}
                 </Text>
                 <Text variant="caption">
-                    {action}
-                    <Text variant="caption" color="label-secondary">{` ·\u00a0${time}`}</Text>
+                    {action}{' '}
+                    <Text variant="caption" color="label-secondary">
+                        {time.replaceAll(' ', '\u00a0')}
+                    </Text>
                 </Text>
                 {text !== null && (
                     <Text variant="caption" color="label-secondary" numberOfLines={2}>
