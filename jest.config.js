@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 /** These need Expo's Babel preset: for Flow, or for the platform name that it inlines. */
 const BABEL_PACKAGES = ['react-native/(?!.*/Renderer/implementations)', '@react-native', '@?expo'];
 
@@ -53,10 +51,6 @@ function createPhoneProject(platform, testPatterns) {
     };
 }
 
-const platformDependentAppTests = readdirSync('test/app')
-    .map((fileName) => `test/app/${fileName}`)
-    .filter((path) => readFileSync(path, 'utf8').includes('Platform.OS'));
-
 export default {
     globalSetup: '<rootDir>/test/jest/globalSetup.ts',
     testTimeout: 60_000,
@@ -71,8 +65,7 @@ export default {
         createPhoneProject('ios', ['{src,test/acceptance,test/app}/**/*.test.{ts,tsx}']),
         // The other tests run the same code of the app on both platforms.
         createPhoneProject('android', [
-            '{src/device,test/acceptance}/**/*.test.{ts,tsx}',
-            ...platformDependentAppTests,
+            '{src/device,test/acceptance,test/android}/**/*.test.{ts,tsx}',
         ]),
     ],
 };

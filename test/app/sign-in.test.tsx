@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { createMember, createUniqueEmail } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { completeSignIn, enterCode, receiveCode, submitEmail } from '../support/signInSteps';
-import { pressAndroidBackButton } from '../support/systemEvents';
 import { rejectMail, testApi } from '../support/testApi';
 import { pressButton } from '../support/userActions';
 
@@ -95,16 +93,3 @@ test('does not take the page of a captive portal for a sent code', async () => {
 
     expect(await screen.findByText("Can't connect, try again")).toBeOnTheScreen();
 });
-
-if (Platform.OS === 'android') {
-    test('returns from the code to the typed address on the back button', async () => {
-        const email = createUniqueEmail();
-        await renderApp();
-        await submitEmail(email);
-        await receiveCode(email);
-
-        pressAndroidBackButton();
-
-        expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(email);
-    });
-}
