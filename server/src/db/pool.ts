@@ -2,6 +2,8 @@ import pg from 'pg';
 import type { Timestamp } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection must plan each statement again, which the default of 10 s would make common. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 const SESSION_SETTINGS_SQL = `
     set search_path = public; set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`;
@@ -27,6 +29,7 @@ export function createPool(config: pg.PoolConfig, setupSql = ''): pg.Pool {
     const pool = new pg.Pool({
         application_name: 'pinfolk',
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        idleTimeoutMillis: IDLE_TIMEOUT_MS,
         keepAlive: true,
         types,
         async onConnect(client) {

@@ -26,11 +26,17 @@ export interface VisiblePostRepository {
     ): Promise<{ postCount: number; cityCount: number }>;
 }
 
-/** Starts from post_viewers, whose indexes hold each viewer's posts in order. */
+/**
+ * Starts from post_viewers, whose indexes hold each viewer's posts in order. The join uses the
+ * author's index, which holds the city and the pin; with `=` for the id it would use the primary key.
+ */
 export const viewerPostQuery = queryBuilder
     .selectFrom('postViewers')
     .innerJoin('posts', (join) =>
-        join.onRef('posts.createdAt', '=', 'postCreatedAt').onRef('posts.id', '=', 'postId'),
+        join
+            .onRef('posts.authorId', '=', 'postViewers.authorId')
+            .onRef('posts.createdAt', '=', 'postCreatedAt')
+            .onRef('posts.id', 'is not distinct from', 'postId'),
     )
     .where('viewerId', '=', currentViewerId);
 

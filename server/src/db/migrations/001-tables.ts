@@ -124,8 +124,7 @@ export async function createTables(db: Kysely<unknown>): Promise<void> {
             place json,
             media json not null
         );
-        create index on posts (author_id, created_at, id);
-        create index on posts (created_at, id) include (lat, lon, pin);
+        create index on posts (author_id, created_at, id, city_key) include (lat, lon, pin);
 
         create table post_groups (
             post_id uuid not null references posts,

@@ -58,12 +58,14 @@ export async function enableRowLevelSecurity(db: Kysely<unknown>): Promise<void>
             end
         );
 
+        -- With "=" for the id, the planner could probe the primary key, and read one page for each
+        -- post. In the viewer's index, the posts of a list share a few pages.
         alter table posts enable row level security;
         create policy viewer_select on posts for select to pinfolk_viewer using ((
             select true from post_viewers
             where viewer_id = (select current_viewer_id())
                 and post_created_at = posts.created_at
-                and post_id = posts.id
+                and post_id is not distinct from posts.id
         ));
 
         alter table post_groups enable row level security;
