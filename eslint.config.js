@@ -3,7 +3,10 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
-const JEST_FILES = ['src/**/*.test.{ts,tsx}', 'test/{acceptance,app,fakes,jest,support}/**'];
+const JEST_FILES = [
+    'src/**/*.test.{ts,tsx}',
+    'test/{acceptance,android,app,fakes,jest,support}/**',
+];
 const PLAYWRIGHT_FILES = ['test/{e2e,playwright,screenshots}/**'];
 
 /** Expo's rules declare the browser's globals, which would hide a missing import of `screen`. */
