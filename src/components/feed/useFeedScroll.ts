@@ -35,7 +35,8 @@ export function useFeedScroll(
     // New posts move the list only from what was its first card, and only if the member expects them.
     const isOnFormerFirstCard = newPostCount > 0 && activeIndex === newPostCount;
     const revealNewPosts = useDebouncedCallback(() => {
-        if (isOnFormerFirstCard) scrollToTop();
+        // Not animated: the next queued post could arrive meanwhile and stop it between two cards.
+        if (isOnFormerFirstCard) listRef.current?.scrollToTop({ animated: false });
     }, OFFSET_CORRECTION_DELAY_MS);
 
     const hasJustPublished = isOnFormerFirstCard && posts[0]?.authorId === userId;
