@@ -26,7 +26,7 @@ function NotFriendsScreen(): ReactElement {
                 icon="lock-closed-outline"
                 title="You're not friends"
                 message="People see each other only while both follow."
-                action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
+                action={{ label: 'Go back', onPress: navigateBack }}
             />
         </Screen>
     );

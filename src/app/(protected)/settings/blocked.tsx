@@ -51,7 +51,7 @@ export default function BlockedPeopleScreen(): ReactElement {
                     icon="ban-outline"
                     title="Nobody is blocked"
                     message="You can block someone in Friends or in Requests."
-                    action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
+                    action={{ label: 'Go back', onPress: navigateBack }}
                 />
             ) : (
                 <>
