@@ -55,6 +55,8 @@ export default {
     globalSetup: '<rootDir>/test/jest/globalSetup.ts',
     testTimeout: 60_000,
     maxWorkers: '100%',
+    // A worker with a larger heap takes longer to exit than Jest waits for it.
+    workerIdleMemoryLimit: '700MB',
     projects: [
         {
             ...sharedConfig,
