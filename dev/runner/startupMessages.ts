@@ -27,7 +27,7 @@ export function describeServers(hostConfig: HostConfig, sessions: DemoSessions):
             ? 'Every device on this network can reach these servers.'
             : 'Loopback only. A physical phone needs `npm run dev -- --lan`.',
         '',
-        'Signed-in preview links:',
+        'Signed-in preview links (the first load takes about a minute):',
         ...memberLines,
         '',
         'Sign-in codes print here. Ctrl-C stops everything.',
