@@ -21,7 +21,7 @@ export interface Database extends QueryContext {
     close(): Promise<void>;
 }
 
-/** Migrates the database, opens the pool and asserts that row-level security is active. */
+/** Migrates the database, opens both pools and asserts that row-level security is active. */
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
     await migrateDatabase(databaseUrl);
 
